@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { regions } from '../plates';
+import { problem } from '../problems';
+import { byId, day, id, line, name, orNull, out, pageOf, pageQuery, phone, plate } from './fields';
+import { cardSchema } from './ledger';
+import { route } from './route';
+
+export const vehicleSchema = z.object({
+  id: out.id,
+  customerId: out.id,
+  plate: z.string(),
+  region: z.enum(regions),
+  unusualPlate: z.boolean(),
+  insuranceDue: out.day.nullable(),
+  inspectionDue: out.day.nullable(),
+});
+export type Vehicle = z.output<typeof vehicleSchema>;
+
+const customerSchema = z.object({
+  id: out.id,
+  shopId: out.id,
+  name: z.string().nullable(),
+  /** Masked for callers without `customers`. */
+  phone: z.string().nullable(),
+  oaLinked: z.boolean(),
+  groupIds: z.array(out.id),
+  createdAt: out.instant,
+  lastVisitAt: out.instant.nullable(),
+});
+
+export const customerRowSchema = customerSchema.extend({
+  plates: z.array(z.string()),
+  cardCount: z.int(),
+});
+export type CustomerRow = z.output<typeof customerRowSchema>;
+
+export const customerDetailSchema = customerRowSchema.extend({
+  vehicles: z.array(
+    vehicleSchema.extend({
+      /** The service and card of the vehicle's last wash, to preselect. */
+      lastServiceId: out.id.nullable(),
+      lastCardId: out.id.nullable(),
+    }),
+  ),
+  cards: z.array(cardSchema),
+});
+export type CustomerDetail = z.output<typeof customerDetailSchema>;
+
+const contactFields = z.object({ name: orNull(name), phone: orNull(phone) }).partial();
+const vehicleFields = z.object({
+  plate,
+  region: z.enum(regions).optional(),
+  insuranceDue: day.nullish(),
+  inspectionDue: day.nullish(),
+});
+
+export const findVehicle = route({
+  method: 'GET',
+  path: '/vehicles',
+  summary: 'Look up one plate: a list of zero or one vehicle',
+  access: 'lookUp',
+  query: z.object({ plate }),
+  answer: pageOf(vehicleSchema),
+});
+
+export const addVehicle = route({
+  method: 'POST',
+  path: '/vehicles',
+  summary: 'Add a vehicle: with a new customer (`scan`), or to an existing one (`customers`)',
+  access: 'addVehicle',
+  body: vehicleFields
+    .extend({ customerId: id.nullish(), ...contactFields.shape })
+    .refine((sent) => !sent.customerId || !(sent.name || sent.phone), {
+      path: ['customerId'],
+      ...problem('not_applicable'),
+    }),
+  answer: vehicleSchema,
+});
+
+export const editVehicle = route({
+  method: 'PATCH',
+  path: '/vehicles/:id',
+  summary: 'Edit a vehicle, or move it: to `customerId`, or to a new customer if that is null',
+  access: 'customers',
+  params: byId,
+  body: vehicleFields.extend({ customerId: id.nullable() }).partial(),
+  answer: vehicleSchema,
+});
+
+export const removeVehicle = route({
+  method: 'DELETE',
+  path: '/vehicles/:id',
+  summary: 'Remove a vehicle. Cards and history stay',
+  access: 'customers',
+  params: byId,
+});
+
+export const listCustomers = route({
+  method: 'GET',
+  path: '/customers',
+  summary: 'List and search customers by plate, name or phone',
+  access: 'customers',
+  query: pageQuery.extend({
+    q: line(60).optional(),
+    groupId: id.optional(),
+    notSeenDays: z.coerce.number<number | string>().int().min(1).max(36_500).optional(),
+  }),
+  answer: pageOf(customerRowSchema),
+});
+
+export const getCustomer = route({
+  method: 'GET',
+  path: '/customers/:id',
+  summary: 'A customer with their vehicles and cards',
+  access: 'lookUp',
+  params: byId,
+  answer: customerDetailSchema,
+});
+
+export const editCustomer = route({
+  method: 'PATCH',
+  path: '/customers/:id',
+  summary: 'Edit a customer',
+  access: 'customers',
+  params: byId,
+  body: contactFields.extend({ groupIds: z.array(id).max(100).optional() }),
+  answer: customerDetailSchema,
+});

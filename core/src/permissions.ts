@@ -1,0 +1,35 @@
+export const permissions = [
+  'scan',
+  'redeem',
+  'issue',
+  'refund',
+  'customers',
+  'analytics',
+  'settings',
+] as const;
+export type Permission = (typeof permissions)[number];
+
+export interface Membership {
+  role: 'owner' | 'staff';
+  permissions: readonly Permission[];
+  active: boolean;
+}
+
+/** Abilities that any one of several permissions gives. */
+const sharedAbilities = {
+  lookUp: ['scan', 'redeem', 'issue', 'refund', 'customers'],
+  addVehicle: ['scan', 'customers'],
+} as const satisfies Record<string, readonly Permission[]>;
+
+/** What a route or a button asks of a staff member. `staff` is anyone active in the shop. */
+export type Ability = Permission | keyof typeof sharedAbilities | 'staff' | 'owner';
+
+/** The permission matrix. The server enforces it and the app hides by it. */
+export function may(member: Membership | null | undefined, ability: Ability): boolean {
+  if (!member?.active) return false;
+  if (member.role === 'owner' || ability === 'staff') return true;
+  if (ability === 'owner') return false;
+  const granting: readonly Permission[] =
+    ability === 'lookUp' || ability === 'addVehicle' ? sharedAbilities[ability] : [ability];
+  return granting.some((permission) => member.permissions.includes(permission));
+}

@@ -1,0 +1,96 @@
+import { problemText, type FieldProblems, type Problem } from './problems';
+
+/** Every error that the API answers with: HTTP status and English message. The app translates by code. */
+export const refusals = {
+  invalid: [400, 'Some fields are not valid'],
+  signed_out: [401, 'Sign in to continue'],
+  wrong_credentials: [401, 'Wrong email or password'],
+  read_only: [402, 'The trial has ended. Data is read-only until the plan is active'],
+  no_permission: [403, 'No permission'],
+  not_found: [404, 'Not found'],
+  too_large: [413, 'The request is too large'],
+  too_many: [429, 'Too many tries. Wait a while and try again'],
+  internal: [500, 'Something went wrong on the server'],
+  unavailable: [503, 'The server cannot use its database right now. Try again shortly'],
+
+  key_reused: [409, 'This request key was already used for another request'],
+  card_refunded: [409, 'This card has been refunded'],
+  card_expired: [409, 'This card has expired'],
+  card_used_up: [409, 'This card has no uses left'],
+  service_not_covered: [409, 'This card does not cover that service'],
+  insufficient_balance: [409, 'Insufficient balance'],
+  amount_changed: [409, 'The amount has changed'],
+  repeat_charge: [409, 'The same charge was made in the last 10 minutes'],
+  not_reversible: [409, 'This transaction cannot be reversed'],
+  not_their_vehicle: [409, 'This card belongs to another customer'],
+  not_top_up: [409, 'Only a stored-value product can top up a stored-value card'],
+  balance_limit: [409, 'A card holds at most ¥1,000,000, and as much again in bonus'],
+
+  plate_taken: [409, 'Another vehicle in this shop has that plate'],
+  name_taken: [409, 'That name is already in use'],
+
+  email_taken: [409, 'That email already has an account'],
+  bad_code: [409, 'That code is wrong, used or expired'],
+  already_in_shop: [409, 'This account is already active in a shop'],
+  owner_fixed: [409, 'The owner cannot be disabled or lose permissions'],
+  shop_has_history: [409, 'A shop with transactions cannot be abandoned'],
+  no_email_service: [409, 'This server cannot send email. Ask its operator for a reset code'],
+
+  already_sent: [409, 'That text has been sent, or is on its way'],
+  not_resendable: [409, 'Only the text of a redemption that still stands can be sent again'],
+  texts_off: [409, 'Usage texts are turned off'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type RefusalCode = keyof typeof refusals;
+
+export interface RefusalDetails {
+  fields?: FieldProblems;
+  /** With `insufficient_balance`: how much the card lacks. */
+  shortfallFen?: number;
+  /** With `amount_changed`: the amount that is right now. */
+  amountFen?: number;
+  /** With `repeat_charge`: the charge that this one would repeat. */
+  previous?: { createdAt: string; staffName: string };
+  /** With `not_reversible`. */
+  why?: 'kind' | 'reversed' | 'spent';
+  /** With `too_many`. */
+  retryAfterSeconds?: number;
+}
+
+export interface ErrorAnswer extends Omit<RefusalDetails, 'fields'> {
+  code: RefusalCode;
+  message: string;
+  fields?: Record<string, Problem & { message: string }>;
+}
+
+/** A "no" with a reason, thrown by rules and routes. Any other error is a fault. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: RefusalCode,
+    readonly details: RefusalDetails = {},
+    message: string = refusals[code][1],
+  ) {
+    super(message);
+  }
+
+  get status(): number {
+    return refusals[this.code][0];
+  }
+
+  toAnswer(): ErrorAnswer {
+    const { fields, ...details } = this.details;
+    const answer = { code: this.code, message: this.message, ...details };
+    if (!fields) return answer;
+    const worded = Object.entries(fields).map(
+      ([name, found]) => [name, { ...found, message: problemText(found) }] as const,
+    );
+    const message = worded.map(([name, found]) => `${name}: ${found.message}`).join('; ');
+    return { ...answer, message, fields: Object.fromEntries(worded) };
+  }
+}
+
+/** The row, or a 404. Another shop's row and an unknown one must look the same. */
+export function found<T>(row: T | null | undefined): T {
+  if (row === null || row === undefined) throw new Refusal('not_found');
+  return row;
+}

@@ -1,0 +1,39 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
+const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
+
+const variables = z
+  .object({
+    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    HOST: z.string().default('127.0.0.1'),
+    DATA_DIR: z.string().default('carwash-data'),
+    DATABASE_URL: z.string().optional(),
+    SECRET_KEY: z.string().min(32, 'needs 32 characters or more').optional(),
+    TRUST_PROXY: z.string().default('loopback'),
+    PUBLIC_URL: baseUrl.optional(),
+    SMS_GATEWAY_URL: httpUrl.optional(),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) address' }).optional(),
+    MAIL_FROM: z.string().optional(),
+    WECHAT_API_URL: baseUrl.default('https://api.weixin.qq.com'),
+    WECHAT_OAUTH_URL: baseUrl.default('https://open.weixin.qq.com'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  })
+  .refine((set) => !set.DATABASE_URL || set.SECRET_KEY, {
+    path: ['SECRET_KEY'],
+    error: 'is required with DATABASE_URL, 32 characters or more',
+  });
+
+export type Settings = z.output<typeof variables>;
+
+/** Reads the environment. A blank variable counts as unset. */
+export function readSettings(environment: Record<string, string | undefined>): Settings {
+  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = variables.safeParse(Object.fromEntries(given));
+  if (!result.success) {
+    const faults = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+    throw new Error(faults.join('; '));
+  }
+  return { ...result.data, DATA_DIR: path.resolve(result.data.DATA_DIR) };
+}

@@ -1,0 +1,40 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Logger } from 'pino';
+
+export interface Worker {
+  /** Runs again now, without waiting out the interval. */
+  wake(): void;
+  /** Resolves once the current run has ended. */
+  stop(): Promise<void>;
+}
+
+/**
+ * Runs `work` now and after each pause, never overlapping itself, and outlives its failures.
+ * Other processes run the same work, so it must claim what it does in the database.
+ */
+export function repeat(
+  name: string,
+  pauseMs: number,
+  log: Logger,
+  work: (stopping: AbortSignal) => Promise<void>,
+): Worker {
+  const stopping = new AbortController();
+  let alarm = new AbortController();
+
+  const running = (async () => {
+    while (!stopping.signal.aborted) {
+      alarm = new AbortController();
+      await work(stopping.signal).catch((err: unknown) => log.error({ err }, `${name} failed`));
+      await sleep(pauseMs, undefined, { signal: alarm.signal }).catch(() => undefined);
+    }
+  })();
+
+  return {
+    wake: () => alarm.abort(),
+    stop() {
+      stopping.abort();
+      alarm.abort();
+      return running;
+    },
+  };
+}
