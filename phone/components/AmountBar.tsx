@@ -1,0 +1,58 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, shadows, space, tones } from '@/theme';
+import type { ButtonProps } from './Button';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Text } from './Text';
+
+interface Props extends Pick<ButtonProps, 'label' | 'onPress' | 'busy' | 'disabled'> {
+  amount: string;
+  caption?: string;
+}
+
+/** The confirm step of a payment: how much, and what pressing does, on one button. */
+export function AmountBar({ amount, caption, label, onPress, busy, disabled }: Props) {
+  const { text: color, ground } = disabled ? tones.neutral : tones.lime;
+  return (
+    <Tap
+      aria-label={`${label} ${amount}`}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={() => onPress()}
+      style={[styles.bar, { backgroundColor: ground }, !disabled && styles.glow]}
+    >
+      <View>
+        <Text variant="section" style={{ color }}>
+          {amount}
+        </Text>
+        {!!caption && (
+          <Text variant="caption" style={{ color }}>
+            {caption}
+          </Text>
+        )}
+      </View>
+      <Text variant="header" style={[styles.verb, { color }]}>
+        {label}
+      </Text>
+      {busy ? (
+        <ActivityIndicator aria-hidden color={colors.ink} />
+      ) : (
+        <Icon name="arrow-forward" color={color} />
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.sm,
+    borderRadius: radii.summary,
+  },
+  glow: { boxShadow: shadows.glow },
+  verb: { flex: 1, textAlign: 'right' },
+});

@@ -1,0 +1,115 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, radii, sizes, space } from '@/theme';
+import { Surface } from '@/theme/surface';
+import { DiscardAnswers } from './frame/DiscardAnswers';
+import { Toasts } from './frame/Toasts';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Holds typed text, so closing asks first. */
+  dirty?: boolean;
+  /** Stays in view under the scrolling part. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The black bottom sheet. It is open for as long as it is rendered. */
+export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+
+  function requestClose() {
+    Keyboard.dismiss();
+    if (dirty) setAsking(!asking);
+    else onClose();
+  }
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <GestureHandlerRootView style={styles.scrim}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[styles.outside, { minHeight: insets.top + space.xl }]}
+          />
+          <Surface value="dark">
+            <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, space.gutter) }]}>
+              <View style={styles.header}>
+                <Text role="heading" variant="total" style={styles.fill}>
+                  {asking ? t('common.discard.title') : title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+              </View>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                style={[styles.scroll, (asking || !children) && styles.hidden]}
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+              <View style={styles.footer}>
+                {asking ? (
+                  <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />
+                ) : (
+                  footer
+                )}
+              </View>
+            </View>
+          </Surface>
+        </KeyboardAvoidingView>
+        <Toasts />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  fill: { flex: 1 },
+  outside: { flexGrow: 1, outlineWidth: 0 },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.gutter,
+    paddingBottom: space.md,
+  },
+  scroll: { flexGrow: 0 },
+  hidden: { display: 'none' },
+  content: { gap: space.lg, paddingHorizontal: space.gutter, paddingBottom: space.sm },
+  footer: { gap: space.md, paddingHorizontal: space.gutter, paddingTop: space.md },
+});

@@ -1,0 +1,38 @@
+import { daysBetween, shopClock, shopDay, type Day } from '@carwash/core/shop-time';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from './useLanguage';
+
+const LONGEST_IN_DAYS = 365;
+
+const daysSince = (instant: string) => daysBetween(shopDay(instant), shopDay(new Date()));
+
+/** Words for days and instants on the shop's clock, whatever zone the phone is in. */
+export function useShopTime() {
+  const { t } = useTranslation();
+  const format = new Intl.DateTimeFormat(useLanguage() === 'zh' ? 'zh-CN' : 'en-GB', {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+
+  const day = (date: Day) => format.format(new Date(date));
+
+  const nearDay = (instant: string) => {
+    const days = daysSince(instant);
+    if (days === 0) return t('common.time.today');
+    return days === 1 ? t('common.time.yesterday') : day(shopDay(instant));
+  };
+
+  const moment = (instant: string) => `${nearDay(instant)} ${shopClock(instant)}`;
+
+  const ago = (instant: string) => {
+    const days = daysSince(instant);
+    if (days <= 0) return moment(instant);
+    return days === 1 || days > LONGEST_IN_DAYS
+      ? nearDay(instant)
+      : t('common.time.daysAgo', { days });
+  };
+
+  return { day, moment, ago };
+}

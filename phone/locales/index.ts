@@ -1,0 +1,39 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import * as accounts from './accounts';
+import * as catalogue from './catalogue';
+import * as common from './common';
+import * as counter from './counter';
+import * as errors from './errors';
+import * as home from './home';
+import * as members from './members';
+import * as staff from './staff';
+import * as texts from './texts';
+
+const subjects = { accounts, catalogue, common, counter, errors, home, members, staff, texts };
+
+export type Language = 'en' | 'zh';
+type Wording = { [S in keyof typeof subjects]: (typeof subjects)[S]['en'] };
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Wording };
+  }
+}
+
+const wordingIn = (language: Language) => ({
+  translation: Object.fromEntries(
+    Object.entries(subjects).map(([subject, wording]) => [subject, wording[language]]),
+  ),
+});
+
+export const i18n = createInstance();
+
+void i18n.use(initReactI18next).init({
+  resources: { en: wordingIn('en'), zh: wordingIn('zh') },
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  // React escapes what it shows, and a customer's name must never be read as a key.
+  interpolation: { escapeValue: false, skipOnVariables: true },
+});

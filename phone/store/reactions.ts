@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createListenerMiddleware, isRejectedWithValue } from '@reduxjs/toolkit';
+import { asFailure } from '@/services/failures';
+import { api } from './api';
+import { meApi } from './api/me';
+import { forgetsShop, type RootState } from './reducer';
+import { activeShopId, meReceived, shopLost } from './slices/session';
+
+export const PERSIST_KEY = 'carwash';
+
+export const reactions = createListenerMiddleware<RootState>();
+
+reactions.startListening({
+  matcher: meApi.endpoints.me.matchFulfilled,
+  effect({ payload: me, meta }, { dispatch, getState }) {
+    const state = getState();
+    // An answer that was on its way during a sign-out belongs to nobody.
+    if (meApi.endpoints.me.select()(state).requestId !== meta.requestId) return;
+    const heldShopId = activeShopId(state.session.me);
+    dispatch(meReceived(me));
+    if (heldShopId && heldShopId !== activeShopId(me)) dispatch(shopLost());
+  },
+});
+
+// A refusal by permission or plan means that the app's idea of either is out of date.
+reactions.startListening({
+  predicate: (action) => isRejectedWithValue(action),
+  effect(action, { dispatch }) {
+    const { code } = asFailure(action.payload);
+    const outOfDate = code === 'no_permission' || code === 'read_only';
+    if (outOfDate && !meApi.endpoints.me.matchRejected(action)) {
+      dispatch(api.util.invalidateTags(['Me']));
+    }
+  },
+});
+
+reactions.startListening({
+  matcher: forgetsShop,
+  async effect(_, { dispatch }) {
+    dispatch(api.util.resetApiState());
+    const keys = await AsyncStorage.getAllKeys();
+    const aboutShop = keys.filter((key) => key !== `persist:${PERSIST_KEY}`);
+    await Promise.all(aboutShop.map((key) => AsyncStorage.removeItem(key)));
+  },
+});

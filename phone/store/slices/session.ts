@@ -1,0 +1,30 @@
+import type { getMe } from '@carwash/core/api/accounts';
+import type { Answer } from '@carwash/core/api/route';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export type Me = Answer<typeof getMe>;
+
+interface Session {
+  token: string | null;
+  /** The last answer of `/me`, kept so that the app opens without a connection. */
+  me: Me | null;
+}
+
+const nobody: Session = { token: null, me: null };
+
+export const session = createSlice({
+  name: 'session',
+  initialState: nobody,
+  reducers: {
+    signedIn: (_, { payload: token }: PayloadAction<string>) => ({ token, me: null }),
+    signedOut: () => nobody,
+    meReceived: (state, { payload: me }: PayloadAction<Me>) => ({ ...state, me }),
+  },
+});
+
+export const { signedIn, signedOut, meReceived } = session.actions;
+
+/** Still signed in, but no longer active in the shop whose data the phone holds. */
+export const shopLost = createAction('session/shopLost');
+
+export const activeShopId = (me: Me | null) => (me?.staff?.active ? me.staff.shopId : null);
