@@ -1,4 +1,4 @@
-import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import type { ColumnType, PostgresPool, PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Tables } from './tables';
@@ -28,24 +28,49 @@ export function prepared<Row>(name: string, text: string) {
     (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
 }
 
-function namingStatements(pool: pg.Pool): PostgresPool {
+function namingStatements(pool: pg.Pool, names: ReadonlyMap<string, string>): PostgresPool {
   const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      if (!wrappers.has(client)) {
+      let wrapper = wrappers.get(client);
+      if (!wrapper) {
+        // A connection lost between two statements fails the next one. Unheard, it ends the process.
+        client.on('error', () => undefined);
         const query = (text: string, values: unknown[]) =>
-          client.query({ name: statementNames.get(text), text, values });
-        wrappers.set(client, { query, release: () => client.release() } as PostgresPoolClient);
+          client.query({ name: names.get(text), text, values });
+        wrapper = { query, release: () => client.release() } as PostgresPoolClient;
+        wrappers.set(client, wrapper);
       }
-      return wrappers.get(client)!;
+      return wrapper;
     },
   };
 }
 
-export const createDb = (pool: pg.Pool): Db =>
+/** A guest shares another process's session, where the statements' names are already taken. */
+export const createDb = (pool: pg.Pool, { guest = false } = {}): Db =>
   new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool: namingStatements(pool) }),
+    dialect: new PostgresDialect({
+      pool: namingStatements(pool, guest ? new Map() : statementNames),
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+
+/** Runs `work` on one consistent, read-only view, for as long as it takes. */
+export const readConsistently = <T>(db: Db, work: (view: Db) => Promise<T>): Promise<T> =>
+  db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .setAccessMode('read only')
+    .execute(async (trx) => {
+      await liftTimeouts(trx);
+      return work(trx);
+    });
+
+/** For the rest of this transaction. */
+export async function liftTimeouts(trx: Db): Promise<void> {
+  await sql`set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0`.execute(
+    trx,
+  );
+}

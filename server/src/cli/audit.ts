@@ -1,0 +1,16 @@
+import { subjects } from '../subjects';
+import { withDatabase } from './with-database';
+
+export const audit = (): Promise<void> =>
+  withDatabase('command', async (database) => {
+    const differences = await database.snapshot(async (view) => {
+      const found: string[][] = [];
+      for (const subject of subjects) found.push((await subject.audit?.(view)) ?? []);
+      return found.flat();
+    });
+    for (const line of differences) console.log(line);
+    if (differences.length > 0) {
+      throw new Error(`the audit failed; differences found: ${differences.length}`);
+    }
+    console.log('Every balance agrees with its ledger.');
+  });

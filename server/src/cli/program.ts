@@ -1,0 +1,21 @@
+import { Command } from 'commander';
+import { subjects } from '../subjects';
+import { audit } from './audit';
+import { serve } from './serve';
+import { withContext } from './with-database';
+
+export function createProgram(): Command {
+  const program = new Command('carwash')
+    .description('Membership cards for car wash shops. Settings come from the environment.')
+    .showSuggestionAfterError(false);
+  program
+    .command('serve')
+    .description('serve the API and the web app, and run the background work')
+    .action(() => serve(process.env));
+  program
+    .command('audit')
+    .description('check every card and SMS balance against its ledger')
+    .action(audit);
+  for (const subject of subjects) subject.commands?.(program, withContext);
+  return program;
+}
