@@ -40,7 +40,10 @@ function namingStatements(pool: pg.Pool, names: ReadonlyMap<string, string>): Po
         client.on('error', () => undefined);
         const query = (text: string, values: unknown[]) =>
           client.query({ name: names.get(text), text, values });
-        wrapper = { query, release: () => client.release() } as PostgresPoolClient;
+        wrapper = {
+          query: query as unknown as PostgresPoolClient['query'],
+          release: () => client.release(),
+        };
         wrappers.set(client, wrapper);
       }
       return wrapper;
