@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { subjects } from '../subjects';
 import { audit } from './audit';
+import { backup, restore } from './backup';
 import { serve } from './serve';
 import { withContext } from './with-database';
 
@@ -16,6 +17,14 @@ export function createProgram(): Command {
     .command('audit')
     .description('check every card and SMS balance against its ledger')
     .action(audit);
+  program
+    .command('backup <file>')
+    .description('write a consistent copy of the data')
+    .action(backup);
+  program
+    .command('restore <file>')
+    .description('load a backup into an empty database')
+    .action(restore);
   for (const subject of subjects) subject.commands?.(program, withContext);
   return program;
 }
