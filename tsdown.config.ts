@@ -8,6 +8,5 @@ export default defineConfig({
   platform: 'node',
   target: 'node20.19',
   dts: false,
-  logLevel: 'warn',
   deps: { onlyBundle: [] },
 });

@@ -49,7 +49,7 @@ async function refresh(name: string, wanted: string, build: (output: string) => 
 
 export const buildServer = (): Promise<void> =>
   refresh('server', fingerprint(['server/src', 'tsdown.config.ts'], ''), (output) =>
-    run('tsdown', ['--out-dir', output], { toStderr: true }),
+    run('tsdown', ['--log-level', 'error', '--out-dir', output], { toStderr: true }),
   );
 
 export function exportApp(platform: string, output: string, ...flags: string[]): void {
