@@ -3,13 +3,17 @@ import { z } from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
 const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
+const notPort = 'must be a number from 0 to 65535';
 
 const variables = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: z.coerce.number(notPort).int(notPort).min(0, notPort).max(65_535, notPort).default(3000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z.string().default('carwash-data'),
-    DATABASE_URL: z.string().optional(),
+    DATABASE_URL: z
+      .string()
+      .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+      .optional(),
     SECRET_KEY: z.string().min(32, 'needs 32 characters or more').optional(),
     TRUST_PROXY: z.string().default('loopback'),
     PUBLIC_URL: baseUrl.optional(),
@@ -27,9 +31,11 @@ const variables = z
 
 export type Settings = z.output<typeof variables>;
 
-/** Reads the environment. A blank variable counts as unset. */
+/** Reads the environment. Outer spaces are dropped, and a blank variable counts as unset. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
-  const given = Object.entries(environment).filter(([, value]) => value?.trim());
+  const given = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()] as const)
+    .filter(([, value]) => value);
   const result = variables.safeParse(Object.fromEntries(given));
   if (!result.success) {
     const faults = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
