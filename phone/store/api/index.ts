@@ -41,8 +41,11 @@ type Parts<R extends Route> = Sent<R> &
   (R extends { keyed: true } ? { key: string } : unknown) &
   (R extends { consumes: string } ? { body: FormData } : unknown);
 
+// eslint-disable-next-line @typescript-eslint/no-invalid-void-type -- how RTK Query says "no argument"
+type Nothing = void;
+
 /** What a hook takes: the route's `params`, `query` and `body`, or nothing if it has none. */
-export type Args<R extends Route> = keyof Parts<R> extends never ? void : Parts<R> & CallOptions;
+export type Args<R extends Route> = keyof Parts<R> extends never ? Nothing : Parts<R> & CallOptions;
 
 const callOf = (route: Route, args: unknown): Call => ({ ...(args as Partial<Call>), route });
 
@@ -73,7 +76,7 @@ export const readPages = <R extends Route>(build: Build, route: R, tags: Tag[]) 
 
 /** A whole list as one array, following its cursors. */
 export const readAll = <R extends Route>(build: Build, route: R, tags: Tag[]) =>
-  build.query<ItemOf<R>[], Partial<Sent<R>> | void>({
+  build.query<ItemOf<R>[], Partial<Sent<R>> | Nothing>({
     async queryFn(args, _store, _options, send) {
       const items: ItemOf<R>[] = [];
       let cursor: string | null = null;

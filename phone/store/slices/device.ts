@@ -11,7 +11,7 @@ interface Device {
 const unset: Device = { address: null, language: null };
 
 /** Empty means the page's own origin, which only the web build has. */
-export const configuredAddress: string = Constants.expoConfig?.extra?.serverAddress ?? '';
+export const configuredAddress = String(Constants.expoConfig?.extra?.serverAddress ?? '');
 
 export const device = createSlice({
   name: 'device',

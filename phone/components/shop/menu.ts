@@ -1,0 +1,19 @@
+import type { Ability } from '@carwash/core/permissions';
+import type { Href } from 'expo-router';
+import type { IconName } from '@/components/Icon';
+
+/** Groups of rows. A row's words are `home.menu.<name>` and `home.menu.<name>Detail`. */
+export const menu = [
+  [
+    { name: 'services', icon: 'water-outline', href: '/services', needs: 'owner' },
+    { name: 'products', icon: 'card-outline', href: '/products', needs: 'owner' },
+  ],
+  [
+    { name: 'staff', icon: 'people-outline', href: '/staff', needs: 'owner' },
+    { name: 'activity', icon: 'time-outline', href: '/activity', needs: 'owner' },
+  ],
+  [
+    { name: 'messaging', icon: 'chatbubble-outline', href: '/messaging', needs: 'settings' },
+    { name: 'inbox', icon: 'notifications-outline', href: '/inbox', needs: 'staff' },
+  ],
+] as const satisfies { name: string; icon: IconName; href: Href; needs: Ability }[][];
