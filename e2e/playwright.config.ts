@@ -1,13 +1,5 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import { defineConfig } from '@playwright/test';
-
-const browserNames = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-
-const browserOnPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((folder) => browserNames.map((name) => path.join(folder, name)))
-  .find((file) => existsSync(file));
+import { findChromium } from '../scripts/chromium';
 
 export default defineConfig({
   testMatch: '*.spec.ts',
@@ -24,6 +16,6 @@ export default defineConfig({
     // Far from the shop's zone, so that a day read off the device's clock shows up as wrong.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH || browserOnPath },
+    launchOptions: { executablePath: await findChromium() },
   },
 });

@@ -15,7 +15,6 @@ export function AmountBar({ amount, caption, label, onPress, busy, disabled }: P
   const { text: color, ground } = disabled ? tones.neutral : tones.lime;
   return (
     <Tap
-      aria-label={`${label} ${amount}`}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

@@ -11,7 +11,7 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, sizes, space } from '@/theme';
+import { colors, radii, sizes, space, surfaces } from '@/theme';
 import { Surface } from '@/theme/surface';
 import { DiscardAnswers } from './frame/DiscardAnswers';
 import { Toasts } from './frame/Toasts';
@@ -100,6 +100,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.sheet,
+    // Marks the edge of a sheet that opens over another.
+    boxShadow: `0 -1px 0 ${surfaces.dark.line}`,
   },
   header: {
     flexDirection: 'row',

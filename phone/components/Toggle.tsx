@@ -19,8 +19,6 @@ export function Toggle({ title, subtitle, value, onChange, disabled, inset }: To
     <Tap
       role="switch"
       aria-checked={value}
-      aria-label={title}
-      accessibilityHint={subtitle}
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={[styles.row, inset && styles.inset]}

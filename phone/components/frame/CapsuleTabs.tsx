@@ -13,6 +13,8 @@ import { colors, radii, shadows, sizes, space } from '@/theme';
 const OPEN_WIDTH = 136;
 const SPRING = { duration: 280, dampingRatio: 0.85 };
 
+const capsuleWidth = (tabCount: number) => OPEN_WIDTH + (tabCount - 1) * 68 + space.gutter;
+
 const tabs = [
   { route: 'index', subject: 'home', icon: 'home', needs: 'staff' },
   { route: 'customers', subject: 'customers', icon: 'people', needs: 'customers' },
@@ -51,7 +53,7 @@ export function CapsuleTabs({ state, navigation, insets }: BottomTabBarProps) {
   const shown = tabs.filter((tab) => may(tab.needs));
   return (
     <View style={[styles.dock, { bottom: Math.max(insets.bottom, space.md) }]}>
-      <View role="tablist" style={[styles.capsule, { maxWidth: 140 + shown.length * 70 }]}>
+      <View role="tablist" style={[styles.capsule, { maxWidth: capsuleWidth(shown.length) }]}>
         {shown.map((tab) => (
           <Tab
             key={tab.route}
