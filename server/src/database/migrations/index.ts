@@ -1,0 +1,14 @@
+import { accounts } from './accounts';
+import { catalogue } from './catalogue';
+import { customers } from './customers';
+import { ledger } from './ledger';
+import { sms } from './sms';
+
+/** Applied in order. A released migration never changes: add another. */
+export const migrations: Record<string, string> = {
+  '001-accounts': accounts,
+  '002-catalogue': catalogue,
+  '003-customers': customers,
+  '004-ledger': ledger,
+  '005-sms': sms,
+};

@@ -1,0 +1,7 @@
+import type { AccountTables } from '../accounts/tables';
+import type { CatalogueTables } from '../catalogue/tables';
+import type { CustomerTables } from '../customers/tables';
+import type { LedgerTables } from '../ledger/tables';
+import type { SmsTables } from '../sms/tables';
+
+export type Tables = AccountTables & CatalogueTables & CustomerTables & LedgerTables & SmsTables;

@@ -1,0 +1,127 @@
+import { id } from '@carwash/core/api/fields';
+import type { Answer, Received, Route } from '@carwash/core/api/route';
+import { may } from '@carwash/core/permissions';
+import { check } from '@carwash/core/problems';
+import { Refusal } from '@carwash/core/refusals';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Db } from '../database/db';
+import { isKnownKey } from '../ledger/request-keys';
+import { createAuthenticator, type Account, type Member } from './caller';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Route['access'];
+  }
+  interface FastifyRequest {
+    caller: Account | null;
+  }
+}
+
+type CallerOf<R extends Route> = R['access'] extends 'public'
+  ? null
+  : R['access'] extends 'account'
+    ? Account
+    : Member;
+
+export type Call<R extends Route> = Received<R> & {
+  caller: CallerOf<R>;
+  /** On a keyed route. */
+  key: string;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+export interface Api {
+  on<R extends Route>(route: R, handler: (call: Call<R>) => Promise<Answer<R>>): void;
+  /** Every route served so far. */
+  routes: Route[];
+}
+
+const keyHeader = z.object({ 'idempotency-key': id });
+
+function refusalFor(route: Route, { staff, shop }: Account): Refusal | undefined {
+  if (route.access === 'public' || route.access === 'account') return undefined;
+  if (!may(staff, route.access)) return new Refusal('no_permission');
+  const writes = route.method !== 'GET' && !route.whileReadOnly;
+  return writes && shop?.plan === 'expired' ? new Refusal('read_only') : undefined;
+}
+
+function valid(schema: z.ZodType | undefined, input: unknown): unknown {
+  if (!schema) return undefined;
+  const checked = check(schema, input ?? {});
+  if (!checked.ok) throw new Refusal('invalid', { fields: checked.fields });
+  return checked.value;
+}
+
+const documented = (route: Route) => ({
+  summary: route.summary,
+  description: `Access: \`${route.access}\``,
+  security: route.access === 'public' ? [] : [{ bearer: [] }],
+  ...(route.params && { params: route.params }),
+  ...(route.query && { querystring: route.query }),
+  ...(route.body && { body: route.body }),
+  ...(route.keyed && { headers: keyHeader }),
+  ...(route.answer && { response: { 200: route.answer } }),
+});
+
+/** Checks run in one order on every route: 401, a known key, 403, 402, 400, then the handler. */
+export function createApi(app: FastifyInstance, db: Db): Api {
+  const authenticate = createAuthenticator(db);
+  const routes: Route[] = [];
+  app.decorateRequest('caller', null);
+
+  async function repeatsKey(route: Route, { caller, headers }: FastifyRequest) {
+    const key = id.safeParse(headers['idempotency-key']).data;
+    return Boolean(
+      route.keyed && key && caller?.staff && (await isKnownKey(db, caller.staff.id, key)),
+    );
+  }
+
+  async function admit(route: Route, request: FastifyRequest) {
+    if (route.access === 'public') return;
+    request.caller = await authenticate(request.headers.authorization);
+    const refusal = refusalFor(route, request.caller);
+    // A known key can only be replayed, never written again, so it needs no permission.
+    if (refusal && !(await repeatsKey(route, request))) throw refusal;
+  }
+
+  async function receive(route: Route, request: FastifyRequest) {
+    try {
+      const headers = valid(route.keyed && keyHeader, request.headers);
+      return {
+        key: (headers as z.output<typeof keyHeader> | undefined)?.['idempotency-key'],
+        params: valid(route.params, request.params),
+        query: valid(route.query, request.query),
+        body: valid(route.body, request.body),
+      };
+    } catch (error) {
+      throw (await repeatsKey(route, request)) ? new Refusal('key_reused') : error;
+    }
+  }
+
+  return {
+    routes,
+    on(route, handler) {
+      routes.push(route);
+      app.route({
+        method: route.method,
+        url: `/api${route.path}`,
+        config: { access: route.access },
+        schema: documented(route),
+        onRequest: (request) => admit(route, request),
+        async handler(request, reply) {
+          const call = {
+            ...(await receive(route, request)),
+            caller: request.caller,
+            request,
+            reply,
+          };
+          const answer = await handler(call as unknown as Call<typeof route>);
+          if (route.answer) return answer;
+          return route.produces ? reply : reply.code(204).send();
+        },
+      });
+    },
+  };
+}

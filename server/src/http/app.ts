@@ -1,0 +1,121 @@
+import { route } from '@carwash/core/api/route';
+import { Refusal } from '@carwash/core/refusals';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { createApi, type Api } from './api';
+import { answerError } from './errors';
+
+const BODY_LIMIT_BYTES = 64 * 1024;
+
+const health = route({
+  method: 'GET',
+  path: '/health',
+  summary: 'Whether the server can reach its database',
+  access: 'public',
+  answer: z.object({ ok: z.boolean() }),
+});
+
+const openApi = route({
+  method: 'GET',
+  path: '/openapi.json',
+  summary: 'This document',
+  access: 'public',
+  produces: 'application/json',
+});
+
+function readJsonBodies(app: FastifyInstance) {
+  const parse = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients label a DELETE as JSON and send nothing.
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null) : void parse(request, text, done)),
+  );
+}
+
+function logAnswers(app: FastifyInstance) {
+  // The route's pattern, not its address: a query may hold a phone number and a path a secret.
+  app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
+    const line = { method: request.method, route: request.routeOptions.url, status };
+    request.log.info({ ...line, staffId: request.caller?.staff?.id, ms: Math.round(elapsedTime) });
+    done();
+  });
+}
+
+async function serveWebApp(app: FastifyInstance, root: string) {
+  await app.register(async (web) => {
+    // The shop's own network is plain HTTP, and the sign-in screen may name another server.
+    const directives = {
+      upgradeInsecureRequests: null,
+      connectSrc: ['*'],
+      imgSrc: ["'self'", 'data:', 'blob:'],
+    };
+    await web.register(helmet, { contentSecurityPolicy: { directives }, hsts: false });
+    await web.register(staticFiles, { root, suppressWarning: true });
+    web.setNotFoundHandler((request, reply) => {
+      const isScreen = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
+      const isOwnFallback = request.url === '/' || reply.getHeader('vary') === 'accept';
+      if (!isScreen || isOwnFallback) throw new Refusal('not_found');
+      return reply.header('vary', 'accept').sendFile('index.html');
+    });
+  });
+}
+
+export async function createApp(
+  context: Context,
+  webRoot: string,
+): Promise<{ app: FastifyInstance; api: Api }> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    disableRequestLogging: true,
+    trustProxy: context.settings.TRUST_PROXY,
+    bodyLimit: BODY_LIMIT_BYTES,
+    requestTimeout: 60_000,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  // `createApi` validates, in its own order of checks. Here the schemas only document.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(answerError);
+  readJsonBodies(app);
+  logAnswers(app);
+  app.addHook('onRoute', ({ url, config }) => {
+    if (url.startsWith('/api/') && !config?.access) throw new Error(`${url} declares no access`);
+  });
+  app.addHook('onSend', (request, reply, _payload, done) => {
+    if (request.routeOptions.config.access) reply.header('cache-control', 'no-store');
+    // A kept-alive connection would hold up shutdown.
+    if (!app.server.listening) reply.header('connection', 'close');
+    done();
+  });
+
+  await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Carwash', version: '1' },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  await serveWebApp(app, webRoot);
+
+  const api = createApi(app, context.db);
+  api.on(health, async () => {
+    await sql`select 1`.execute(context.db);
+    return { ok: true };
+  });
+  api.on(openApi, async ({ reply }) => {
+    await reply.send(app.swagger());
+  });
+  return { app, api };
+}

@@ -1,0 +1,23 @@
+import type { Card, PaymentMethod, Transaction } from '@carwash/core/api/ledger';
+import type { CardStatus } from '@carwash/core/cards';
+import type { Generated } from 'kysely';
+
+export type CardRow = Omit<Card, 'refundableFen'> & { shopId: string };
+
+export interface TransactionRow extends Omit<Transaction, 'payment' | 'reversedById'> {
+  paidAfterFen: number | null;
+  statusAfter: CardStatus | null;
+  /** On an issue or top-up: the expiry that this sale alone gave. */
+  saleExpiresAt: string | null;
+  paymentMethod: PaymentMethod | null;
+  paymentReference: string | null;
+  requestKey: string;
+  requestHash: string;
+  /** The shop day. */
+  day: string;
+}
+
+export interface LedgerTables {
+  cards: CardRow;
+  transactions: TransactionRow & { seq: Generated<number> };
+}

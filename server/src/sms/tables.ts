@@ -1,0 +1,37 @@
+import type { Message } from '@carwash/core/api/messages';
+import type { Generated } from 'kysely';
+import type { Instant } from '../database/db';
+
+export interface SmsTables {
+  smsAccounts: {
+    shopId: string;
+    balanceFen: Generated<number>;
+    enabled: Generated<boolean>;
+    signature: string | null;
+    lowNoticed: Generated<boolean>;
+  };
+  smsLedger: {
+    seq: Generated<number>;
+    shopId: string;
+    kind: 'topup' | 'fee' | 'return';
+    deltaFen: number;
+    messageId: string | null;
+    createdAt: Instant;
+  };
+  smsCodes: {
+    id: string;
+    codeHash: string;
+    amountFen: number;
+    createdAt: Instant;
+    usedBy: string | null;
+    usedAt: Instant | null;
+    voidedAt: Instant | null;
+  };
+  messages: Omit<Message, 'createdAt'> & {
+    seq: Generated<number>;
+    recipient: string | null;
+    body: string;
+    claimedAt: Instant | null;
+    createdAt: Instant;
+  };
+}
