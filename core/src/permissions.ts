@@ -33,3 +33,15 @@ export function may(member: Membership | null | undefined, ability: Ability): bo
     ability === 'lookUp' || ability === 'addVehicle' ? sharedAbilities[ability] : [ability];
   return granting.some((permission) => member.permissions.includes(permission));
 }
+
+/** Starting points for the toggles. None includes `refund`: the owner must choose that. */
+export const presets = {
+  washer: ['scan', 'redeem'],
+  cashier: ['scan', 'redeem', 'issue', 'customers'],
+  manager: ['scan', 'redeem', 'issue', 'customers', 'analytics', 'settings'],
+} as const satisfies Record<string, readonly Permission[]>;
+export type Preset = keyof typeof presets;
+
+/** Each once, in the order of `permissions`, so that equal sets are equal lists. */
+export const inOrder = (chosen: readonly Permission[]): Permission[] =>
+  permissions.filter((permission) => chosen.includes(permission));

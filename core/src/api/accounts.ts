@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { permissions } from '../permissions';
 import { plans } from '../plan';
-import { email, name, out } from './fields';
+import { email, line, name, out } from './fields';
 import { route } from './route';
 
 export const password = z.string().min(8).max(200);
@@ -82,4 +82,37 @@ export const createShop = route({
   access: 'account',
   body: z.object({ name, city: name }),
   answer: shopSchema,
+});
+
+export const abandonShop = route({
+  method: 'POST',
+  path: '/shops/abandon',
+  summary: 'Give up a shop that has no transactions, which frees its owner and staff',
+  access: 'owner',
+  whileReadOnly: true,
+});
+
+export const changePassword = route({
+  method: 'POST',
+  path: '/auth/change-password',
+  summary: "Change the password, and end the account's other sign-ins",
+  access: 'account',
+  body: z.object({ currentPassword: z.string().min(1).max(200), newPassword: password }),
+});
+
+export const requestReset = route({
+  method: 'POST',
+  path: '/auth/request-reset',
+  summary: 'Email a reset code. The answer is the same whether or not the account exists',
+  access: 'public',
+  body: z.object({ email }),
+});
+
+export const confirmReset = route({
+  method: 'POST',
+  path: '/auth/confirm-reset',
+  summary: "Set a new password with a reset code, and end the account's other sign-ins",
+  access: 'public',
+  body: z.object({ email, code: line(100).min(1), password }),
+  answer: tokenAnswer,
 });

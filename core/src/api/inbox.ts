@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { id, out, pageOf, pageQuery } from './fields';
+import { route } from './route';
+
+export const noticeKinds = ['refund', 'reversal', 'phone_changed', 'sms_low'] as const;
+export type NoticeKind = (typeof noticeKinds)[number];
+
+export const noticeSchema = z.object({
+  id: out.id,
+  kind: z.enum(noticeKinds),
+  /** The values that the app words the notice from, such as `staffName` and `amountFen`. */
+  data: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
+  readAt: out.instant.nullable(),
+  createdAt: out.instant,
+});
+export type Notice = z.output<typeof noticeSchema>;
+
+export const listInbox = route({
+  method: 'GET',
+  path: '/inbox',
+  summary: "The caller's own notices",
+  access: 'staff',
+  query: pageQuery,
+  answer: pageOf(noticeSchema).extend({ unread: z.int() }),
+});
+
+export const markRead = route({
+  method: 'POST',
+  path: '/inbox/read',
+  summary: 'Mark these notices read, or all of them',
+  access: 'staff',
+  whileReadOnly: true,
+  body: z.object({ ids: z.array(id).min(1).max(500).optional() }),
+});
