@@ -1,3 +1,10 @@
 import type { Subject } from '../subject';
+import { customerRoutes } from './customers';
+import { vehicleRoutes } from './vehicles';
 
-export const customers: Subject = {};
+export const customers: Subject = {
+  routes(api, { db }) {
+    customerRoutes(api, db);
+    vehicleRoutes(api, db);
+  },
+};

@@ -59,7 +59,7 @@ async function serveWebApp(app: FastifyInstance, root: string) {
       imgSrc: ["'self'", 'data:', 'blob:'],
     };
     await web.register(helmet, { contentSecurityPolicy: { directives }, hsts: false });
-    await web.register(staticFiles, { root, suppressWarning: true });
+    await web.register(staticFiles, { root });
     web.setNotFoundHandler((request, reply) => {
       const isScreen = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
       const isOwnFallback = request.url === '/' || reply.getHeader('vary') === 'accept';

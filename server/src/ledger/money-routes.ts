@@ -1,0 +1,134 @@
+import * as routes from '@carwash/core/api/ledger';
+import * as rules from '@carwash/core/charging';
+import { found, Refusal } from '@carwash/core/refusals';
+import type { Day } from '@carwash/core/shop-time';
+import type { z } from 'zod';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { newId } from '../ids';
+import { reportCorrection, reversal } from './corrections';
+import type { Facts } from './facts';
+import { createSettler } from './settle';
+
+const paid = ({ method, reference }: z.output<typeof routes.payment>) => ({
+  paymentMethod: method,
+  paymentReference: reference ?? null,
+});
+
+const sold = (product: NonNullable<Facts['product']>, today: Day) => ({
+  productId: product.id,
+  productName: product.name,
+  saleExpiresAt: rules.expiryOfSale(product, today),
+});
+
+/** A service that is off sale can still be had with a card that was sold for it. */
+function wash(facts: Facts) {
+  const [vehicle, service] = [found(facts.vehicle), found(facts.service)];
+  const onSale = service.active && !service.archived;
+  if (!onSale && facts.card?.serviceId !== service.id) throw new Refusal('not_found');
+  const details = {
+    vehicleId: vehicle.id,
+    plate: vehicle.plate,
+    serviceId: service.id,
+    serviceName: service.name,
+    servicePriceFen: service.priceFen,
+  };
+  return { vehicle, service, details };
+}
+
+export function moneyRoutes(api: Api, context: Context): void {
+  const settle = createSettler(context);
+
+  api.on(routes.issueCard, ({ caller, key, body }) =>
+    settle(caller, key, {
+      ...body,
+      request: ['issue', body],
+      names: { customerId: body.customerId, productId: body.productId },
+      decide(facts, today, at) {
+        const product = found(facts.product);
+        const { type, name, uses, serviceId, serviceName, shopId } = product;
+        const owner = { shopId, customerId: body.customerId, issuedBy: caller.staff.id };
+        const terms = { productId: product.id, type, name, uses, serviceId, serviceName };
+        return {
+          ...rules.issue(product, today),
+          kind: 'issue',
+          card: { id: newId(), ...owner, ...terms, createdAt: at },
+          details: { ...sold(product, today), ...paid(body.payment) },
+        };
+      },
+    }),
+  );
+
+  api.on(routes.redeemCard, ({ caller, key, params, body }) =>
+    settle(caller, key, {
+      ...body,
+      request: ['redeem', params, body],
+      names: { cardId: params.id, vehicleId: body.vehicleId, serviceId: body.serviceId },
+      decide(facts, today, at) {
+        const card = found(facts.card);
+        const { vehicle, service, details } = wash(facts);
+        if (vehicle.customerId !== card.customerId) throw new Refusal('not_their_vehicle');
+        return {
+          ...rules.redeem(card, service, today),
+          kind: 'redeem',
+          card,
+          details,
+          lastVisitAt: at,
+        };
+      },
+    }),
+  );
+
+  api.on(routes.topUpCard, ({ caller, key, params, body }) =>
+    settle(caller, key, {
+      ...body,
+      request: ['topup', params, body],
+      names: { cardId: params.id, productId: body.productId },
+      decide(facts, today) {
+        const [card, product] = [found(facts.card), found(facts.product)];
+        const details = { ...sold(product, today), ...paid(body.payment) };
+        return { ...rules.topUp(card, product, today), kind: 'topup', card, details };
+      },
+    }),
+  );
+
+  api.on(routes.sellCashWash, ({ caller, key, body }) =>
+    settle(caller, key, {
+      ...body,
+      request: ['cash_wash', body],
+      names: { vehicleId: body.vehicleId, serviceId: body.serviceId },
+      decide(facts, _today, at) {
+        const { service, details } = wash(facts);
+        return {
+          ...rules.cashWash(service),
+          kind: 'cash_wash',
+          card: null,
+          details: { ...details, ...paid(body.payment) },
+          lastVisitAt: at,
+        };
+      },
+    }),
+  );
+
+  api.on(routes.refundCard, ({ caller, key, params, body }) =>
+    settle(caller, key, {
+      ...body,
+      request: ['refund', params, body],
+      names: { cardId: params.id },
+      decide(facts, today) {
+        const card = found(facts.card);
+        return {
+          ...rules.refund(card, today),
+          kind: 'refund',
+          card,
+          details: { note: body.reason, ...paid(body.payment ?? { method: 'cash' }) },
+          alongside: reportCorrection(caller.staff, 'refund'),
+        };
+      },
+    }),
+  );
+
+  api.on(routes.reverseTransaction, async ({ caller, key, params, body }) =>
+    settle(caller, key, await reversal(context.db, caller.staff, params.id, body.note)),
+  );
+}

@@ -1,0 +1,99 @@
+import type { CardState } from '@carwash/core/cards';
+import type { Outcome, TransactionKind } from '@carwash/core/charging';
+import { shopDay, type Day } from '@carwash/core/shop-time';
+import type { Db } from '../database/db';
+import type { Member } from '../http/caller';
+import { newId } from '../ids';
+import { usageNotice } from '../sms/queue';
+import { toTransaction } from './answers';
+import type { Facts, Named } from './facts';
+import type { Posting } from './post';
+import type { CardRow, TransactionRow } from './tables';
+
+/** A rule's outcome, and what to record about it. */
+export interface Decision extends Outcome<CardState | null> {
+  kind: TransactionKind;
+  card: Omit<CardRow, keyof CardState> | null;
+  details: Partial<TransactionRow>;
+  /** Left out, the customer's last visit stays. */
+  lastVisitAt?: string | null;
+  /** More writes for the same database transaction. */
+  alongside?: (trx: Db, entry: TransactionRow) => Promise<void>;
+}
+
+export interface Operation {
+  /** What makes two calls the same request. */
+  request: unknown;
+  names: Named;
+  expectedAmountFen?: number | null;
+  allowRepeat?: boolean | null;
+  decide(facts: Facts, today: Day, at: string): Decision | Promise<Decision>;
+}
+
+const NO_DETAILS = {
+  productId: null,
+  productName: null,
+  vehicleId: null,
+  plate: null,
+  serviceId: null,
+  serviceName: null,
+  servicePriceFen: null,
+  saleExpiresAt: null,
+  paymentMethod: null,
+  paymentReference: null,
+  reversesId: null,
+  note: '',
+};
+
+export function toPosting(
+  { kind, card, details, movement, after, lastVisitAt }: Decision,
+  { customer, texts }: Facts & { customer: object },
+  {
+    caller,
+    requestKey,
+    requestHash,
+    at,
+  }: { caller: Member; requestKey: string; requestHash: string; at: Date },
+): Posting {
+  const { staff, shop } = caller;
+  const entry: TransactionRow = {
+    ...NO_DETAILS,
+    creditedStaffId: staff.id,
+    ...details,
+    ...movement,
+    id: newId(),
+    shopId: shop.id,
+    kind,
+    customerId: customer.id,
+    cardId: card?.id ?? null,
+    cardName: card?.name ?? null,
+    paidAfterFen: after?.paidFen ?? null,
+    balanceAfterFen: after?.balanceFen ?? null,
+    bonusAfterFen: after?.bonusBalanceFen ?? null,
+    usesAfter: after?.usesLeft ?? null,
+    expiresAfter: after?.expiresAt ?? null,
+    statusAfter: after?.status ?? null,
+    staffId: staff.id,
+    staffName: staff.name,
+    requestKey,
+    requestHash,
+    day: shopDay(at),
+    createdAt: at.toISOString(),
+  };
+  return {
+    customerId: customer.id,
+    version: customer.version,
+    lastVisitAt: lastVisitAt === undefined ? customer.lastVisitAt : lastVisitAt,
+    card: card && after && { ...card, ...after },
+    entry,
+    notice:
+      kind === 'redeem' && texts
+        ? usageNotice(
+            { ...texts, shopName: shop.name },
+            customer.phone,
+            toTransaction(entry),
+            entry.createdAt,
+          )
+        : null,
+  };
+}

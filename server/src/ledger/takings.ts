@@ -1,0 +1,61 @@
+import type { PaymentMethod, Takings } from '@carwash/core/api/ledger';
+import type { Day } from '@carwash/core/shop-time';
+import { sql } from 'kysely';
+import type { Db } from '../database/db';
+
+/** What a transaction adds to income. A redeem spends money that was counted when it was paid in. */
+const income = sql`(case kind when 'redeem' then 0 when 'refund' then -amount_fen else amount_fen end)`;
+const washes = sql`(case when kind not in ('redeem', 'cash_wash') then 0 when reverses_id is null then 1 else -1 end)`;
+
+const total = (of: unknown) => sql<number>`coalesce(sum(${of}), 0)`;
+const by = (method: PaymentMethod) =>
+  sql`(case when payment_method = ${method} then ${income} else 0 end)`;
+
+/** The one definition of a day's figures. A reversal counts on its own day, against the original's staff. */
+export const takingsByStaff = (db: Db, shopId: string, day: Day) =>
+  db
+    .selectFrom('transactions')
+    .select([
+      'creditedStaffId as staffId',
+      sql<string>`(select name from staff where id = credited_staff_id)`.as('name'),
+      total(sql`greatest(${by('cash')}, 0)`).as('cashInFen'),
+      total(sql`greatest(-${by('cash')}, 0)`).as('cashOutFen'),
+      total(by('cash')).as('cashFen'),
+      total(sql`greatest(${by('qr')}, 0)`).as('qrInFen'),
+      total(sql`greatest(-${by('qr')}, 0)`).as('qrOutFen'),
+      total(by('qr')).as('qrFen'),
+      total(income).as('incomeFen'),
+      total(washes).as('washes'),
+    ])
+    .where('shopId', '=', shopId)
+    .where('day', '=', day)
+    .groupBy('creditedStaffId')
+    .orderBy('incomeFen', 'desc')
+    .execute();
+
+export function sumTakings(rows: Takings[]): Takings {
+  const sum = (figure: keyof Takings) => rows.reduce((soFar, row) => soFar + row[figure], 0);
+  return {
+    cashInFen: sum('cashInFen'),
+    cashOutFen: sum('cashOutFen'),
+    cashFen: sum('cashFen'),
+    qrInFen: sum('qrInFen'),
+    qrOutFen: sum('qrOutFen'),
+    qrFen: sum('qrFen'),
+    incomeFen: sum('incomeFen'),
+    washes: sum('washes'),
+  };
+}
+
+/** Expired cards count, since they can still be refunded. */
+export const owedToMembers = (db: Db, shopId: string) =>
+  db
+    .selectFrom('cards')
+    .select([
+      total(sql`balance_fen`).as('owedPrincipalFen'),
+      total(sql`bonus_balance_fen`).as('owedBonusFen'),
+      total(sql`uses_left`).as('owedUses'),
+      total(sql`paid_fen * uses_left / uses`).as('owedUsesFen'),
+    ])
+    .where('shopId', '=', shopId)
+    .executeTakeFirstOrThrow();
