@@ -1,0 +1,30 @@
+import {
+  addVehicle,
+  editCustomer,
+  editVehicle,
+  findVehicle,
+  getCustomer,
+  listCustomers,
+  removeVehicle,
+} from '@carwash/core/api/customers';
+import { api, read, readPages, write } from '@/store/api';
+
+export const {
+  useCustomerQuery,
+  useCustomersInfiniteQuery,
+  useLazyPlateLookupQuery,
+  useEditCustomerMutation,
+  useAddVehicleMutation,
+  useEditVehicleMutation,
+  useRemoveVehicleMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    customer: read(build, getCustomer, ['Customer']),
+    customers: readPages(build, listCustomers, ['Customer']),
+    plateLookup: read(build, findVehicle, []),
+    editCustomer: write(build, editCustomer, ['Customer']),
+    addVehicle: write(build, addVehicle, ['Customer', 'Home']),
+    editVehicle: write(build, editVehicle, ['Customer', 'Home']),
+    removeVehicle: write(build, removeVehicle, ['Customer']),
+  }),
+});
