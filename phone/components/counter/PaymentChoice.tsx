@@ -1,0 +1,43 @@
+import { payment, paymentMethods, type PaymentMethod } from '@carwash/core/api/ledger';
+import { check } from '@carwash/core/problems';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/Layout';
+import { Segments } from '@/components/Segments';
+import { TextBox } from '@/components/TextBox';
+import { problemWording } from '@/services/failures';
+
+export function usePayment() {
+  const [method, setMethod] = useState<PaymentMethod>('cash');
+  const [reference, setReference] = useState('');
+  const value = { method, reference: method === 'qr' ? reference : null };
+  const checked = check(payment, value);
+  const problem = checked.ok ? undefined : checked.fields.reference;
+  return { value, problem, setMethod, setReference };
+}
+
+export type Payment = ReturnType<typeof usePayment>;
+
+export function PaymentChoice({ label, payment: paying }: { label: string; payment: Payment }) {
+  const { t } = useTranslation();
+  const { value, problem, setMethod, setReference } = paying;
+  const options = paymentMethods.map((method) => ({
+    value: method,
+    label: t(`counter.${method}`),
+  }));
+  return (
+    <Column>
+      <Segments label={label} options={options} value={value.method} onChange={setMethod} />
+      {value.reference !== null && (
+        <TextBox
+          optional
+          label={t('counter.reference')}
+          autoCapitalize="none"
+          value={value.reference}
+          onChangeText={setReference}
+          error={problem && problemWording(problem)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Settlement } from '@carwash/core/api/ledger';
+import type { Ability } from '@carwash/core/permissions';
+import { router } from 'expo-router';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AmountBar } from '@/components/AmountBar';
+import { Column } from '@/components/Layout';
+import { Loaded, type QueryState } from '@/components/Loaded';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/Screen';
+import type { MoneyCall } from '@/hooks/useMoneyCall';
+import { useOnline } from '@/hooks/useOnline';
+import { MoneyStatus } from './MoneyStatus';
+
+export interface Heading {
+  title: string;
+  needs: Ability;
+}
+
+interface LoaderProps<Data> extends Heading {
+  query: QueryState<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** Stands in for a `Step` until the data that it needs has come. */
+export function StepLoader<Data>({ query, children, ...heading }: LoaderProps<Data>) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (query.currentData !== undefined) return children(query.currentData);
+  return (
+    <Screen {...heading}>
+      {!online && <Notice tone="danger" icon="cloud-offline" title={t('errors.cannotCharge')} />}
+      <Loaded query={query} skeleton={[80, 64, 64, 64]}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}
+
+interface StepProps extends Heading {
+  call: MoneyCall<Settlement>;
+  bar?: Omit<ComponentProps<typeof AmountBar>, 'busy'>;
+  /** Stays in view above the bar: what pressing it will leave, or why it cannot be pressed. */
+  outlook?: ReactNode;
+  dirty?: boolean;
+  children: ReactNode;
+}
+
+/** The confirm step of a money call. */
+export function Step({ call, bar, outlook, children, ...screen }: StepProps) {
+  // A refusal disables the bar once fresh data shows its cause, and the outlook then explains it.
+  const footer = bar && (
+    <Column gap="sm">
+      {outlook}
+      {!(bar.disabled && call.failure) && <MoneyStatus call={call} />}
+      <AmountBar {...bar} busy={call.busy} disabled={bar.disabled || call.phase === 'unknown'} />
+    </Column>
+  );
+  return (
+    <Screen {...screen} footer={footer}>
+      <Column gap="lg" style={{ pointerEvents: call.locked ? 'none' : 'auto' }}>
+        {children}
+      </Column>
+    </Screen>
+  );
+}
+
+export const showDone = ({ transaction }: Settlement, vehicleId?: string) =>
+  router.replace({
+    pathname: '/done',
+    params: { id: transaction.id, ...(vehicleId && { vehicleId }) },
+  });
