@@ -46,15 +46,16 @@ export function watchServer(address: string): void {
   });
 }
 
+export const answersAt = (address: string): Promise<boolean> =>
+  axios.get(healthUrl(address), { timeout: PROBE_TIMEOUT_MS, validateStatus: isOurServer }).then(
+    () => true,
+    () => false,
+  );
+
 /** Asks afresh when the last news was bad, so that stale news never turns a tap away. */
 export async function canReach(address: string): Promise<boolean> {
   if (online) return true;
-  const reached = await axios
-    .get(healthUrl(address), { timeout: PROBE_TIMEOUT_MS, validateStatus: isOurServer })
-    .then(
-      () => true,
-      () => false,
-    );
+  const reached = await answersAt(address);
   if (reached) recheckConnection();
   return reached;
 }

@@ -1,3 +1,4 @@
+import { may } from '@carwash/core/permissions';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createListenerMiddleware, isRejectedWithValue } from '@reduxjs/toolkit';
 import { asFailure } from '@/services/failures';
@@ -16,9 +17,16 @@ reactions.startListening({
     const state = getState();
     // An answer that was on its way during a sign-out belongs to nobody.
     if (meApi.endpoints.me.select()(state).requestId !== meta.requestId) return;
-    const heldShopId = activeShopId(state.session.me);
+    const held = state.session.me;
     dispatch(meReceived(me));
-    if (heldShopId && heldShopId !== activeShopId(me)) dispatch(shopLost());
+    if (!activeShopId(held)) return;
+    const lostCustomers = may(held?.staff, 'customers') && !may(me.staff, 'customers');
+    if (activeShopId(held) !== activeShopId(me) || lostCustomers) {
+      dispatch(shopLost());
+    } else if (held?.staff?.permissions.join() !== me.staff?.permissions.join()) {
+      // What these answers hold depends on who asks.
+      dispatch(api.util.invalidateTags(['Home', 'Customer', 'Transaction']));
+    }
   },
 });
 

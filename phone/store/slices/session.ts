@@ -24,7 +24,7 @@ export const session = createSlice({
 
 export const { signedIn, signedOut, meReceived } = session.actions;
 
-/** Still signed in, but no longer active in the shop whose data the phone holds. */
+/** Still signed in, but no longer allowed the shop data that the phone holds. */
 export const shopLost = createAction('session/shopLost');
 
 export const activeShopId = (me: Me | null) => (me?.staff?.active ? me.staff.shopId : null);
