@@ -6,6 +6,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { Gate } from '@/components/frame/Gate';
 import { Toasts } from '@/components/frame/Toasts';
 import { Upkeep } from '@/components/frame/Upkeep';
+import { InboxWatcher } from '@/components/inbox/InboxWatcher';
 import { persistor, store } from '@/store';
 import { colors } from '@/theme';
 
@@ -20,6 +21,7 @@ export default function AppLayout() {
             screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
           />
           <Toasts />
+          <InboxWatcher />
         </PersistGate>
       </Provider>
       <StatusBar style="dark" />

@@ -1,16 +1,30 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as accounts from './accounts';
+import * as activity from './activity';
 import * as catalogue from './catalogue';
 import * as common from './common';
 import * as counter from './counter';
 import * as errors from './errors';
 import * as home from './home';
+import * as inbox from './inbox';
 import * as members from './members';
 import * as staff from './staff';
 import * as texts from './texts';
 
-const subjects = { accounts, catalogue, common, counter, errors, home, members, staff, texts };
+const subjects = {
+  accounts,
+  activity,
+  catalogue,
+  common,
+  counter,
+  errors,
+  home,
+  inbox,
+  members,
+  staff,
+  texts,
+};
 
 export type Language = 'en' | 'zh';
 type Wording = { [S in keyof typeof subjects]: (typeof subjects)[S]['en'] };

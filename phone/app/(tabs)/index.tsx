@@ -7,7 +7,7 @@ import { Banners } from '@/components/home/Banners';
 import { Figures } from '@/components/home/Figures';
 import { FirstSteps } from '@/components/home/FirstSteps';
 import { TrialMeter } from '@/components/home/TrialMeter';
-import { IconButton } from '@/components/IconButton';
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
@@ -39,13 +39,7 @@ export default function HomeTab() {
       tab
       eyebrow={t('home.greeting', { name: staff?.name })}
       title={shop?.name ?? ''}
-      action={
-        <IconButton
-          icon="notifications-outline"
-          label={t('home.menu.inbox')}
-          onPress={() => router.push('/inbox')}
-        />
-      }
+      action={<InboxBell />}
       onRefresh={refetch}
       footer={
         may('lookUp') && (

@@ -1,0 +1,27 @@
+export const en = {
+  bell: 'Inbox, {{unread}} unread',
+  unread: 'New',
+  markAll: 'Mark all as read',
+  none: 'No notices yet',
+  kinds: {
+    refund: '{{staff}} refunded {{amount}}: {{subject}}',
+    reversal: '{{staff}} reversed {{amount}}: {{subject}}',
+    reversal_free: '{{staff}} reversed a wash: {{subject}}',
+    phone_changed: '{{staff}} changed a phone number: {{subject}}',
+    sms_low: 'Credit for texts is running out',
+  },
+};
+
+export const zh: typeof en = {
+  bell: '消息，{{unread}} 条未读',
+  unread: '未读',
+  markAll: '全部标为已读',
+  none: '暂无消息',
+  kinds: {
+    refund: '{{staff}} 退款 {{amount}}：{{subject}}',
+    reversal: '{{staff}} 冲正 {{amount}}：{{subject}}',
+    reversal_free: '{{staff}} 冲正了一次洗车：{{subject}}',
+    phone_changed: '{{staff}} 修改了手机号：{{subject}}',
+    sms_low: '短信即将用完',
+  },
+};
