@@ -89,7 +89,6 @@ export const abandonShop = route({
   path: '/shops/abandon',
   summary: 'Give up a shop that has no transactions, which frees its owner and staff',
   access: 'owner',
-  whileReadOnly: true,
 });
 
 export const changePassword = route({

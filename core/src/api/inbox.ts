@@ -29,6 +29,5 @@ export const markRead = route({
   path: '/inbox/read',
   summary: 'Mark these notices read, or all of them',
   access: 'staff',
-  whileReadOnly: true,
   body: z.object({ ids: z.array(id).min(1).max(500).optional() }),
 });

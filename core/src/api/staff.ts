@@ -66,13 +66,12 @@ export const leaveShop = route({
   path: '/shops/leave',
   summary: 'Leave the shop. Its owner cannot',
   access: 'staff',
-  whileReadOnly: true,
 });
 
 export const listStaff = route({
   method: 'GET',
   path: '/staff',
-  summary: 'Everyone who works or has worked in the shop',
+  summary: "The shop's staff, active and disabled",
   access: 'owner',
   query: pageQuery,
   answer: pageOf(staffMemberSchema),

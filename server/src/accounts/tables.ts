@@ -1,3 +1,4 @@
+import type { Notice } from '@carwash/core/api/inbox';
 import type { Permission } from '@carwash/core/permissions';
 import type { Plan } from '@carwash/core/plan';
 import type { ColumnType, Generated } from 'kysely';
@@ -38,7 +39,6 @@ export interface AccountTables {
     seq: Generated<number>;
     shopId: string;
     email: string;
-    codeHash: string;
     permissions: Permission[];
     wrongCodes: Generated<number>;
     status: 'open' | 'used' | 'withdrawn';
@@ -62,8 +62,8 @@ export interface AccountTables {
     seq: Generated<number>;
     shopId: string;
     userId: string;
-    kind: string;
-    data: Json<Record<string, unknown>>;
+    kind: Notice['kind'];
+    data: Json<Notice['data']>;
     readAt: Instant | null;
     createdAt: Instant;
   };

@@ -1,9 +1,10 @@
+import type { NoticeKind } from '@carwash/core/api/inbox';
 import { now } from '../clock';
 import type { Db } from '../database/db';
 import { newId } from '../ids';
 
 /** Call it in the transaction that makes the change. */
-export async function notifyOwner(db: Db, shopId: string, kind: string, data: object) {
+export async function notifyOwner(db: Db, shopId: string, kind: NoticeKind, data: object) {
   const { userId } = await db
     .selectFrom('staff')
     .select('userId')
