@@ -147,6 +147,9 @@ export function refund(card: CardFacts, today: Day): Outcome {
   return { movement, after: { ...after, status: 'refunded' } };
 }
 
+/** A wrong issue is refunded instead, and a refund is final. */
+export const isReversibleKind = (kind: TransactionKind) => kind !== 'issue' && kind !== 'refund';
+
 export interface Reversible extends Movement {
   kind: TransactionKind;
   reversesId: string | null;
@@ -161,7 +164,7 @@ export function reverse(
   today: Day,
 ): Outcome<CardState | null> {
   if (card?.status === 'refunded') throw new Refusal('card_refunded');
-  if (original.kind === 'issue' || original.kind === 'refund' || original.reversesId) {
+  if (!isReversibleKind(original.kind) || original.reversesId) {
     throw new Refusal('not_reversible', { why: 'kind' });
   }
   if (original.reversedById) throw new Refusal('not_reversible', { why: 'reversed' });

@@ -1,0 +1,104 @@
+import type { CustomerDetail, Vehicle } from '@carwash/core/api/customers';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { Loaded } from '@/components/Loaded';
+import { MemberCard } from '@/components/members/MemberCard';
+import { VehicleCard } from '@/components/members/VehicleCard';
+import { OptionGroup, OptionRow } from '@/components/OptionRow';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { useMay } from '@/hooks/useMay';
+import { useCustomerQuery } from '@/store/api/customers';
+
+function Details({ customer, vehicle }: { customer: CustomerDetail; vehicle?: Vehicle }) {
+  const { t } = useTranslation();
+  const may = useMay();
+  const customerId = customer.id;
+  const cards = [...customer.cards].sort(
+    (a, b) => Number(b.status === 'active') - Number(a.status === 'active'),
+  );
+  const issue = may('issue') && (
+    <Button
+      label={t('members.issue')}
+      icon="add"
+      size="small"
+      variant="black"
+      onPress={() =>
+        router.push({ pathname: '/issue', params: { customerId, vehicleId: vehicle?.id } })
+      }
+    />
+  );
+  return (
+    <>
+      <VehicleCard customer={customer} vehicle={vehicle} />
+      {customer.vehicles.length > 1 && (
+        <OptionGroup label={t('members.vehicles')}>
+          {customer.vehicles.map(({ id, plate }) => (
+            <OptionRow
+              key={id}
+              title={plate}
+              selected={id === vehicle?.id}
+              onPress={() => router.setParams({ vehicleId: id })}
+            />
+          ))}
+        </OptionGroup>
+      )}
+      <Section title={t('members.cards')} action={issue}>
+        {cards.length === 0 && <Text tone="muted">{t('members.noCards')}</Text>}
+        {cards.map((card) => (
+          <MemberCard key={card.id} card={card} />
+        ))}
+      </Section>
+      <Row
+        card
+        icon="receipt-outline"
+        title={t('members.history')}
+        subtitle={t('members.historyWhy')}
+        onPress={() => router.push({ pathname: '/statement', params: { customerId } })}
+      />
+    </>
+  );
+}
+
+export default function Member() {
+  const { t } = useTranslation();
+  const may = useMay();
+  const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
+  const query = useCustomerQuery({ params: { id } }, { skip: !may('lookUp') });
+  const vehicles = query.currentData?.vehicles ?? [];
+  const vehicle = vehicles.find((owned) => owned.id === vehicleId) ?? vehicles[0];
+
+  const edit = may('customers') && (
+    <IconButton
+      icon="create-outline"
+      label={t('common.edit')}
+      onPress={() => router.push({ pathname: '/customers/[id]/edit', params: { id } })}
+    />
+  );
+  const wash = may('redeem') && vehicle && (
+    <Button
+      label={t('members.wash')}
+      icon="water"
+      onPress={() =>
+        router.push({ pathname: '/wash', params: { customerId: id, vehicleId: vehicle.id } })
+      }
+    />
+  );
+  return (
+    <Screen
+      title={t('members.member')}
+      needs="lookUp"
+      action={edit}
+      footer={wash}
+      onRefresh={query.refetch}
+    >
+      <Loaded query={query} skeleton={[220, 180]}>
+        {(customer) => <Details customer={customer} vehicle={vehicle} />}
+      </Loaded>
+    </Screen>
+  );
+}

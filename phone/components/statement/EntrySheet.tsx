@@ -1,0 +1,82 @@
+import type { Transaction } from '@carwash/core/api/ledger';
+import { isReversibleKind } from '@carwash/core/charging';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
+import { Loaded } from '@/components/Loaded';
+import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
+import { Text } from '@/components/Text';
+import { ValueRow } from '@/components/ValueRow';
+import { useMay } from '@/hooks/useMay';
+import { useShopTime } from '@/hooks/useShopTime';
+import { useTransactionQuery } from '@/store/api/ledger';
+import { ReverseSheet } from './ReverseSheet';
+import { entryAmount, entryTitle, leftAfter } from './words';
+
+function Facts({ entry }: { entry: Transaction }) {
+  const { t } = useTranslation();
+  const { moment } = useShopTime();
+  const { payment } = entry;
+  const facts = [
+    ['time', moment(entry.createdAt)],
+    ['staff', entry.staffName],
+    ['plate', entry.plate],
+    ['card', entry.cardName],
+    ['payment', payment && t(`members.methods.${payment.method}`)],
+    ['reference', payment?.reference],
+    ['after', leftAfter(t, entry)],
+    ['note', entry.note],
+  ] as const;
+  return (
+    <Column>
+      <Text variant="header">{entryTitle(t, entry)}</Text>
+      {facts.map(
+        ([name, value]) =>
+          !!value && <ValueRow key={name} label={t(`members.statement.${name}`)} value={value} />,
+      )}
+      <ValueRow total label={t('members.statement.amount')} value={entryAmount(t, entry)} />
+    </Column>
+  );
+}
+
+interface Props {
+  id: string;
+  /** Shows a linked transaction in its place. */
+  onOpen: (id: string) => void;
+  onClose: () => void;
+}
+
+export function EntrySheet({ id, onOpen, onClose }: Props) {
+  const { t } = useTranslation();
+  const may = useMay();
+  const query = useTransactionQuery({ params: { id } });
+  const [reversing, setReversing] = useState<Transaction | null>(null);
+  if (reversing) return <ReverseSheet entry={reversing} onClose={onClose} />;
+
+  const entry = query.currentData;
+  const linkedId = entry?.reversesId ?? entry?.reversedById;
+  const reverse = entry && may('refund') && !linkedId && isReversibleKind(entry.kind) && (
+    <Button
+      label={t('members.statement.reverse')}
+      variant="danger"
+      onPress={() => setReversing(entry)}
+    />
+  );
+  return (
+    <Sheet title={t('members.statement.entry')} onClose={onClose} footer={reverse}>
+      <Loaded query={query} skeleton={[200]}>
+        {(loaded) => <Facts entry={loaded} />}
+      </Loaded>
+      {!!linkedId && (
+        <Row
+          card
+          icon="link"
+          title={t(`members.statement.${entry?.reversesId ? 'seeOriginal' : 'seeReversal'}`)}
+          onPress={() => onOpen(linkedId)}
+        />
+      )}
+    </Sheet>
+  );
+}
