@@ -1,19 +1,18 @@
 import type { Transaction } from '@carwash/core/api/ledger';
 import { isMainlandMobile } from '@carwash/core/phones';
-import { TEXT_FEE_FEN, usageText } from '@carwash/core/texts';
+import {
+  TEXT_FEE_FEN,
+  usageText,
+  type TextedTransaction,
+  type TextSender,
+} from '@carwash/core/texts';
 import { newId } from '../ids';
-
-export interface TextSender {
-  enabled: boolean;
-  signature: string | null;
-  shopName: string;
-}
 
 /** The `messages` row for a redeem or its reversal, before the balance is asked. Null with texts off. */
 export function usageNotice(
-  sender: TextSender,
+  sender: TextSender & { enabled: boolean },
   phone: string | null,
-  transaction: Transaction,
+  transaction: TextedTransaction & Pick<Transaction, 'id' | 'shopId' | 'customerId'>,
   createdAt: string,
 ) {
   if (!sender.enabled) return null;

@@ -3,7 +3,7 @@ import { appendOnly } from './append-only';
 export const sms = `
 create table sms_accounts (
   shop_id uuid primary key references shops,
-  balance_fen integer not null default 0 check (balance_fen >= 0),
+  balance_fen bigint not null default 0 check (balance_fen >= 0),
   enabled boolean not null default true,
   signature text,
   low_noticed boolean not null default true

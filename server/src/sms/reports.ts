@@ -1,0 +1,24 @@
+import { createHmac, timingSafeEqual } from 'node:crypto';
+import { reportDelivery } from '@carwash/core/api/messages';
+import { Refusal } from '@carwash/core/refusals';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { reportsFailure } from './kannel';
+import { markFailed } from './outbox';
+
+const proofFor = ({ secretKey }: Context, messageId: string) =>
+  createHmac('sha256', secretKey).update(`sms-report:${messageId}`).digest('base64url');
+
+/** Cannot be guessed, and speaks for this one message only. */
+export const reportUrl = (context: Context, messageId: string): string =>
+  `${context.publicUrl()}/api/public/sms-reports/${messageId}/${proofFor(context, messageId)}`;
+
+export function reportRoutes(api: Api, context: Context): void {
+  api.on(reportDelivery, async ({ params: { id, proof }, query }) => {
+    const [given, right] = [Buffer.from(proof), Buffer.from(proofFor(context, id))];
+    if (given.length !== right.length || !timingSafeEqual(given, right)) {
+      throw new Refusal('not_found');
+    }
+    if (reportsFailure(query.status)) await markFailed(context.db, [{ id, reason: 'undelivered' }]);
+  });
+}
