@@ -114,7 +114,7 @@ test('a member is renamed, and cars are added, moved and removed', async ({ page
   await expect(page.getByRole('dialog')).toBeHidden();
   await screenshot(page, 'edit');
 
-  await group(page, '粤BD12345').getByRole('button', { name: 'Move' }).click();
+  await group(page, '粤BD12345').getByRole('button', { name: 'Move', exact: true }).click();
   await page.getByRole('radio', { name: /Buyer/ }).click();
   await screenshot(page, 'move');
   await button(page, 'Move').click();
