@@ -11,7 +11,9 @@ export type Verdict<Result> =
 
 type Attempt<Result> = (timeoutMs?: number) => Promise<Result>;
 
-const mayHaveCommitted = ({ code, status = 0 }: Failure) => code === 'no_answer' || status >= 500;
+/** `unexpected` includes a request that the app itself cut off after it had left. */
+const mayHaveCommitted = ({ code, status = 0 }: Failure) =>
+  code === 'no_answer' || code === 'unexpected' || status >= 500;
 
 /** These stop a request before its key is looked up, so they say nothing of an earlier one. */
 const missesTheKey = ({ code }: Failure) => ['offline', 'too_many', 'signed_out'].includes(code);

@@ -1,8 +1,9 @@
 import type { Settlement } from '@carwash/core/api/ledger';
 import type { Ability } from '@carwash/core/permissions';
 import { router } from 'expo-router';
-import type { ComponentProps, ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AmountBar } from '@/components/AmountBar';
 import { Column } from '@/components/Layout';
 import { Loaded, type QueryState } from '@/components/Loaded';
@@ -10,6 +11,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import type { MoneyCall } from '@/hooks/useMoneyCall';
 import { useOnline } from '@/hooks/useOnline';
+import { colors, space } from '@/theme';
 import { MoneyStatus } from './MoneyStatus';
 
 export interface Heading {
@@ -26,7 +28,11 @@ interface LoaderProps<Data> extends Heading {
 export function StepLoader<Data>({ query, children, ...heading }: LoaderProps<Data>) {
   const { t } = useTranslation();
   const online = useOnline();
-  if (query.currentData !== undefined) return children(query.currentData);
+  // An emptied cache must not unmount the step, which holds the key of a charge in flight.
+  const [kept, keep] = useState(query.currentData);
+  const data = query.currentData ?? kept;
+  if (data !== kept) keep(data);
+  if (data !== undefined) return children(data);
   return (
     <Screen {...heading}>
       {!online && <Notice tone="danger" icon="cloud-offline" title={t('errors.cannotCharge')} />}
@@ -50,7 +56,7 @@ interface StepProps extends Heading {
 export function Step({ call, bar, outlook, children, ...screen }: StepProps) {
   // A refusal disables the bar once fresh data shows its cause, and the outlook then explains it.
   const footer = bar && (
-    <Column gap="sm">
+    <Column gap="sm" style={!!outlook && styles.footer}>
       {outlook}
       {!(bar.disabled && call.failure) && <MoneyStatus call={call} />}
       <AmountBar {...bar} busy={call.busy} disabled={bar.disabled || call.phase === 'unknown'} />
@@ -70,3 +76,11 @@ export const showDone = ({ transaction }: Settlement, vehicleId?: string) =>
     pathname: '/done',
     params: { id: transaction.id, ...(vehicleId && { vehicleId }) },
   });
+
+const styles = StyleSheet.create({
+  footer: {
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.outline,
+    paddingTop: space.sm,
+  },
+});
