@@ -1,0 +1,176 @@
+import { randomUUID } from 'node:crypto';
+import { PASSWORD, type TestShop } from './shop';
+
+let plates = 10_000;
+const newPlate = () => `粤B${plates++}`;
+const newName = () => randomUUID().slice(0, 8);
+const payment = { method: 'cash' };
+export const MEMBER_PHONE = '13800138000';
+
+/** One of everything that a request can name, fresh for each call that may use it up. */
+export async function stock({ call }: TestShop, staff: string) {
+  const make = async (path: string, body: object) => (await call('POST', path, body)).id as string;
+  const service = await make('/services', { name: newName(), priceFen: 3000 });
+  const product = await make('/card-products', {
+    type: 'stored',
+    name: newName(),
+    priceFen: 50_000,
+  });
+  const car = await call('POST', '/vehicles', { plate: newPlate(), phone: MEMBER_PHONE });
+  const { id: vehicle, customerId: customer } = car;
+  const { card } = await call('POST', '/cards', {
+    customerId: customer,
+    productId: product,
+    payment,
+  });
+  const wash = await call('POST', `/cards/${card.id}/redeem`, {
+    vehicleId: vehicle,
+    serviceId: service,
+  });
+  const invite = await make('/invites', { email: `${newName()}@example.com`, permissions: [] });
+  const ids = {
+    staff,
+    service,
+    product,
+    vehicle,
+    customer,
+    invite,
+    card: card.id,
+    wash: wash.transaction.id,
+  };
+  return { ids: ids as Record<keyof typeof ids, string>, plate: car.plate as string };
+}
+
+export type Ids = Awaited<ReturnType<typeof stock>>['ids'];
+
+export interface Request {
+  id?: string;
+  query?: Record<string, string>;
+  body?: object;
+}
+
+export interface Rule {
+  /** Besides the owner. `anyone` needs no token, and `account` no shop. */
+  who: 'anyone' | 'account' | string[];
+  request?: (ids: Ids, plate: string) => Request;
+  /** What those who may call it get, where that is not a success. */
+  answers?: number;
+  /** A write that works after the trial. */
+  afterTrial?: true;
+}
+
+export const EVERY_PERMISSION = [
+  'scan',
+  'redeem',
+  'issue',
+  'refund',
+  'customers',
+  'analytics',
+  'settings',
+];
+const STAFF = ['none', ...EVERY_PERMISSION];
+const COUNTER = ['scan', 'redeem', 'issue', 'refund', 'customers'];
+const OWNER: string[] = [];
+
+const rule = (who: Rule['who'], request?: Rule['request'], rest?: Partial<Rule>): Rule => ({
+  who,
+  request,
+  ...rest,
+});
+const sending = (body: object) => () => ({ body });
+const the = (name: keyof Ids, body?: object) => (ids: Ids) => ({ id: ids[name], body });
+const washing = (ids: Ids) => ({
+  vehicleId: ids.vehicle,
+  serviceId: ids.service,
+  allowRepeat: true,
+});
+const selling = (ids: Ids) => ({ productId: ids.product, payment, allowRepeat: true });
+
+/** Written from docs/permissions.md, never from the routes. A new route needs a line here. */
+export const matrix: Record<string, Rule | Rule[]> = {
+  'GET /health': rule('anyone'),
+  'GET /openapi.json': rule('anyone'),
+  'POST /auth/sign-up': rule('anyone', undefined, { answers: 400 }),
+  'POST /auth/sign-in': rule('anyone', undefined, { answers: 400 }),
+  'POST /auth/request-reset': rule('anyone', undefined, { answers: 400 }),
+  'POST /auth/confirm-reset': rule('anyone', undefined, { answers: 400 }),
+  'GET /public/sms-reports/:id/:proof': rule('anyone', undefined, { answers: 400 }),
+
+  'GET /me': rule('account'),
+  'POST /auth/sign-out': rule('account'),
+  'POST /auth/change-password': rule('account', sending({ currentPassword: PASSWORD }), {
+    answers: 400,
+  }),
+  'POST /shops': rule('account', undefined, { answers: 400 }),
+  'POST /shops/join': rule('account', sending({ code: '000000' }), { answers: 409 }),
+
+  'GET /home': rule(STAFF),
+  'GET /inbox': rule(STAFF),
+  'POST /inbox/read': rule(STAFF),
+  'POST /shops/leave': rule(STAFF),
+  'GET /services': rule(STAFF),
+  'GET /card-products': rule(STAFF),
+  'GET /transactions': [
+    rule(STAFF),
+    rule(COUNTER.concat('analytics'), (ids) => ({ query: { cardId: ids.card } })),
+    rule(COUNTER.concat('analytics'), (ids) => ({ query: { customerId: ids.customer } })),
+    rule(['analytics'], () => ({ query: { date: '2020-01-01' } })),
+  ],
+  'GET /transactions/:id': rule(COUNTER.concat('analytics'), the('wash')),
+
+  'GET /vehicles': rule(COUNTER, (_, plate) => ({ query: { plate } })),
+  'GET /customers/:id': rule(COUNTER, the('customer')),
+  'GET /cards/:id': rule(COUNTER, the('card')),
+  'POST /vehicles': [
+    rule(['scan'], () => ({ body: { plate: newPlate() } })),
+    rule(['customers'], (ids) => ({ body: { plate: newPlate(), customerId: ids.customer } })),
+  ],
+
+  'POST /cards/:id/redeem': rule(['redeem'], (ids) => ({ id: ids.card, body: washing(ids) })),
+  'POST /cash-washes': rule(['redeem'], (ids) => ({ body: { ...washing(ids), payment } })),
+  'POST /cards': rule(['issue'], (ids) => ({
+    body: { ...selling(ids), customerId: ids.customer },
+  })),
+  'POST /cards/:id/topup': rule(['issue'], (ids) => ({ id: ids.card, body: selling(ids) })),
+  'POST /cards/:id/refund': rule(['refund'], the('card', { reason: 'Moving away' })),
+  'POST /transactions/:id/reverse': rule(['refund'], the('wash', { note: 'Wrong car' })),
+
+  'GET /customers': rule(['customers']),
+  'PATCH /customers/:id': rule(['customers'], the('customer', { name: 'Member' })),
+  'PATCH /vehicles/:id': rule(['customers'], (ids) => ({
+    id: ids.vehicle,
+    body: { plate: newPlate(), customerId: ids.customer },
+  })),
+  'DELETE /vehicles/:id': rule(['customers'], the('vehicle')),
+
+  'GET /day-summary': rule(['analytics']),
+
+  'GET /messaging': rule(['settings']),
+  'PATCH /messaging': rule(['settings'], sending({ signature: 'Sample' })),
+  'GET /messaging/statement': rule(['settings']),
+  'GET /messages': rule(['settings']),
+  'POST /sms/send': rule(['settings'], (ids) => ({ body: { transactionId: ids.wash } })),
+
+  'POST /messaging/topup': rule(OWNER, sending({ code: 'unknown' }), { answers: 409 }),
+  'POST /services': rule(OWNER, () => ({ body: { name: newName(), priceFen: 100 } })),
+  'PATCH /services/:id': rule(OWNER, the('service', { priceFen: 100 })),
+  'DELETE /services/:id': rule(OWNER, the('service')),
+  'POST /card-products': rule(OWNER, (ids) => ({
+    body: { type: 'count', name: newName(), priceFen: 100, uses: 5, serviceId: ids.service },
+  })),
+  'PATCH /card-products/:id': rule(OWNER, (ids) => ({
+    id: ids.product,
+    body: { serviceId: ids.service },
+  })),
+  'DELETE /card-products/:id': rule(OWNER, the('product')),
+  'GET /staff': rule(OWNER),
+  'PATCH /staff/:id': [
+    rule(OWNER, the('staff', { active: false }), { afterTrial: true }),
+    rule(OWNER, the('staff', { permissions: ['refund'] })),
+  ],
+  'GET /invites': rule(OWNER),
+  'POST /invites': rule(OWNER, sending({ email: 'washer@example.com', permissions: [] })),
+  'DELETE /invites/:id': rule(OWNER, the('invite')),
+  'GET /activity': [rule(OWNER), rule(OWNER, (ids) => ({ query: { staffId: ids.staff } }))],
+  'POST /shops/abandon': rule(OWNER, undefined, { answers: 409 }),
+};
