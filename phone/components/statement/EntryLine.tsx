@@ -1,7 +1,9 @@
 import type { Transaction } from '@carwash/core/api/ledger';
 import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Row';
+import { Column, Inline } from '@/components/Layout';
+import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
 import { useShopTime } from '@/hooks/useShopTime';
 import { entryAmount, entryTitle, leftAfter } from './words';
@@ -11,20 +13,28 @@ export function EntryLine({ entry, onPress }: { entry: Transaction; onPress: () 
   const { moment } = useShopTime();
   const left = leftAfter(t, entry);
   return (
-    <Row
-      card
-      title={entryTitle(t, entry)}
-      subtitle={[moment(entry.createdAt), entry.staffName, entry.plate].filter(Boolean).join(' · ')}
-      value={entryAmount(t, entry)}
-      onPress={onPress}
-    >
-      {!!left && <Text>{t('members.statement.left', { left })}</Text>}
-      {!!entry.note && (
-        <Text tone="muted" numberOfLines={2}>
-          “{entry.note}”
-        </Text>
-      )}
-      {!!entry.reversedById && <Chip tone="warning" label={t('members.statement.reversed')} />}
-    </Row>
+    <Card onPress={onPress}>
+      <Column gap="xs">
+        <Inline>
+          <Column grow>
+            <Text variant="strong">{entryTitle(t, entry)}</Text>
+          </Column>
+          <Text variant="strong">{entryAmount(t, entry)}</Text>
+        </Inline>
+        <Inline>
+          <Column grow>
+            <Text tone="muted">{`${moment(entry.createdAt)} · ${entry.staffName}`}</Text>
+          </Column>
+          {!!entry.plate && <Plate plate={entry.plate} size="small" />}
+        </Inline>
+        {!!left && <Text>{t('members.statement.left', { left })}</Text>}
+        {!!entry.note && (
+          <Text tone="muted" numberOfLines={2}>
+            “{entry.note}”
+          </Text>
+        )}
+        {!!entry.reversedById && <Chip tone="warning" label={t('members.statement.reversed')} />}
+      </Column>
+    </Card>
   );
 }
