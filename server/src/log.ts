@@ -9,6 +9,9 @@ const err = ({ name, message, stack, code }: NodeJS.ErrnoException) => ({
   stack,
 });
 
+// A write per request costs a tenth of a charge, so lines go out in blocks, and at exit.
+const stderr = () => destination({ dest: 2, sync: false, minLength: 4096, periodicFlush: 500 });
+
 /** JSON lines on stderr, which leaves stdout to a command's result. */
 export const createLog = (settings: Settings): Logger =>
-  pino({ level: settings.LOG_LEVEL, serializers: { err } }, destination(2));
+  pino({ level: settings.LOG_LEVEL, serializers: { err } }, stderr());

@@ -34,4 +34,6 @@ export type Sent<R extends Route> = { [P in Part & keyof R]: z.input<R[P]> };
 /** What a handler receives, after validation. */
 export type Received<R extends Route> = { [P in Part & keyof R]: z.output<R[P]> };
 
-export type Answer<R extends Route> = R['answer'] extends z.ZodType ? z.output<R['answer']> : void;
+export type Answer<R extends Route> = z.output<
+  R['answer'] extends z.ZodType ? R['answer'] : z.ZodVoid
+>;

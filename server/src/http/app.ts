@@ -73,8 +73,9 @@ export async function createApp(
   context: Context,
   webRoot: string,
 ): Promise<{ app: FastifyInstance; api: Api }> {
+  const loggerInstance: FastifyBaseLogger = context.log;
   const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,

@@ -30,21 +30,6 @@ export interface Operation {
   decide(facts: Facts, today: Day, at: string): Decision | Promise<Decision>;
 }
 
-const NO_DETAILS = {
-  productId: null,
-  productName: null,
-  vehicleId: null,
-  plate: null,
-  serviceId: null,
-  serviceName: null,
-  servicePriceFen: null,
-  saleExpiresAt: null,
-  paymentMethod: null,
-  paymentReference: null,
-  reversesId: null,
-  note: '',
-};
-
 export function toPosting(
   { kind, card, details, movement, after, lastVisitAt }: Decision,
   { customer, texts }: Facts & { customer: object },
@@ -57,10 +42,6 @@ export function toPosting(
 ): Posting {
   const { staff, shop } = caller;
   const entry: TransactionRow = {
-    ...NO_DETAILS,
-    creditedStaffId: staff.id,
-    ...details,
-    ...movement,
     id: newId(),
     shopId: shop.id,
     kind,
@@ -73,12 +54,26 @@ export function toPosting(
     usesAfter: after?.usesLeft ?? null,
     expiresAfter: after?.expiresAt ?? null,
     statusAfter: after?.status ?? null,
+    productId: details.productId ?? null,
+    productName: details.productName ?? null,
+    vehicleId: details.vehicleId ?? null,
+    plate: details.plate ?? null,
+    serviceId: details.serviceId ?? null,
+    serviceName: details.serviceName ?? null,
+    servicePriceFen: details.servicePriceFen ?? null,
+    saleExpiresAt: details.saleExpiresAt ?? null,
+    paymentMethod: details.paymentMethod ?? null,
+    paymentReference: details.paymentReference ?? null,
+    reversesId: details.reversesId ?? null,
+    note: details.note ?? '',
+    creditedStaffId: details.creditedStaffId ?? staff.id,
     staffId: staff.id,
     staffName: staff.name,
     requestKey,
     requestHash,
     day: shopDay(at),
     createdAt: at.toISOString(),
+    ...movement,
   };
   return {
     customerId: customer.id,
