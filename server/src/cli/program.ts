@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { subjects } from '../subjects';
 import { audit } from './audit';
 import { backup, restore } from './backup';
+import { demo } from './demo';
 import { serve } from './serve';
 import { withContext } from './with-database';
 
@@ -13,6 +14,10 @@ export function createProgram(): Command {
     .command('serve')
     .description('serve the API and the web app, and run the background work')
     .action(() => serve(process.env));
+  program
+    .command('demo')
+    .description('serve a sample shop on throwaway data, with a stand-in SMS gateway')
+    .action(demo);
   program
     .command('audit')
     .description('check every card and SMS balance against its ledger')
