@@ -146,7 +146,10 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'GET /day-summary': rule(['analytics']),
 
   'GET /messaging': rule(['settings']),
-  'PATCH /messaging': rule(['settings'], sending({ signature: 'Sample' })),
+  'PATCH /messaging': [
+    rule(['settings'], sending({ smsEnabled: true })),
+    rule(OWNER, sending({ signature: 'Sample' })),
+  ],
   'GET /messaging/statement': rule(['settings']),
   'GET /messages': rule(['settings']),
   'POST /sms/send': rule(['settings'], (ids) => ({ body: { transactionId: ids.wash } })),
