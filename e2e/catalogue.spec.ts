@@ -1,14 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, inChinese, openAs, screenshot, test } from './support';
-
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
-
-async function fill(page: Page, fields: Record<string, string>) {
-  for (const [name, text] of Object.entries(fields)) {
-    await page.getByRole('textbox', { name }).fill(text);
-  }
-}
+import { button, fill } from './support/controls';
 
 async function save(page: Page, fields: Record<string, string>) {
   await fill(page, fields);

@@ -27,6 +27,8 @@ export const en = {
     vehicle_removed: 'Vehicle removed',
     refund: 'Card refunded',
     reversal: 'Transaction reversed',
+    texts_turned_on: 'Usage texts turned on',
+    texts_turned_off: 'Usage texts turned off',
   },
   fields: {
     permissions: 'Permissions',
@@ -79,6 +81,8 @@ export const zh: typeof en = {
     vehicle_removed: '移除车辆',
     refund: '退卡',
     reversal: '冲正',
+    texts_turned_on: '开启消费短信',
+    texts_turned_off: '关闭消费短信',
   },
   fields: {
     permissions: '权限',

@@ -9,7 +9,7 @@ export const en = {
     settings: 'Settings',
   },
   allows: {
-    scan: 'Read plates from a photo and add new vehicles',
+    scan: 'Look up plates and add new vehicles',
     redeem: 'Charge a card, or take payment for a wash',
     issue: 'Sell cards and top them up',
     refund: 'Refund cards and reverse charges. You are told each time',
@@ -51,7 +51,7 @@ export const zh: typeof en = {
     settings: '设置',
   },
   allows: {
-    scan: '拍照识别车牌，登记新车辆',
+    scan: '查询车牌，登记新车辆',
     redeem: '扣卡洗车，或收款洗车',
     issue: '办理会员卡和充值',
     refund: '退卡和冲正，每次都会通知你',
