@@ -30,7 +30,8 @@ export function repeat(
   })();
 
   return {
-    wake: () => alarm.abort(),
+    // Without a reason, every call would build an exception and its stack.
+    wake: () => alarm.abort('woken'),
     stop() {
       stopping.abort();
       alarm.abort();

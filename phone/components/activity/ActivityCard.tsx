@@ -30,7 +30,7 @@ export function ActivityCard({ entry }: { entry: Activity }) {
     if (field.endsWith('Fen')) return formatYuan(Number(value));
     if (field === 'type') return worded('common.cardTypes', value);
     if (field === 'serviceId') return services?.find(({ id }) => id === value)?.name ?? '…';
-    return String(value);
+    return typeof value === 'string' ? value : JSON.stringify(value);
   }
 
   function change(field: string): string {

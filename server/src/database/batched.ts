@@ -1,14 +1,22 @@
 import DataLoader from 'dataloader';
 
 /**
- * Lets requests that arrive in one turn of the event loop share one statement, and so one commit.
- * A lone request waits for nothing.
+ * Lets requests share one statement, and so one commit: those that arrive while a batch runs make
+ * up the next. A lone request waits for nothing.
  */
 export function batched<In, Out>(run: (inputs: readonly In[]) => Promise<(Out | Error)[]>) {
-  const loader = new DataLoader(run, {
-    cache: false,
-    maxBatchSize: 64,
-    batchScheduleFn: (dispatch) => setImmediate(dispatch),
-  });
+  let running: Promise<unknown> = Promise.resolve();
+  const loader = new DataLoader(
+    (inputs: readonly In[]) => {
+      const results = run(inputs);
+      running = results.catch(() => undefined);
+      return results;
+    },
+    {
+      cache: false,
+      maxBatchSize: 64,
+      batchScheduleFn: (dispatch) => void running.then(() => setImmediate(dispatch)),
+    },
+  );
   return (input: In): Promise<Out> => loader.load(input);
 }

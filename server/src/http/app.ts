@@ -5,7 +5,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
@@ -85,7 +85,12 @@ export async function createApp(
   });
   // `createApi` validates, in its own order of checks. Here the schemas only document.
   app.setValidatorCompiler(() => () => true);
-  app.setSerializerCompiler(serializerCompiler);
+  // Parsing drops every field that the answer's schema does not name.
+  app.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(answerError);
   readJsonBodies(app);
   logAnswers(app);

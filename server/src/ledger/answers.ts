@@ -2,15 +2,20 @@ import type { Card, Settlement, Transaction } from '@carwash/core/api/ledger';
 import { refundableFen } from '@carwash/core/cards';
 import type { CardRow, TransactionRow } from './tables';
 
-export const toCard = (row: CardRow): Card => ({ ...row, refundableFen: refundableFen(row) });
+// `Object.assign`, because on Node 20 a spread followed by new keys is slow.
+export const toCard = (row: CardRow): Card =>
+  Object.assign({ refundableFen: refundableFen(row) }, row);
 
 export const toTransaction = (
   row: TransactionRow & { reversedById?: string | null },
-): Transaction => ({
-  ...row,
-  reversedById: row.reversedById ?? null,
-  payment: row.paymentMethod && { method: row.paymentMethod, reference: row.paymentReference },
-});
+): Transaction =>
+  Object.assign(
+    {
+      reversedById: row.reversedById ?? null,
+      payment: row.paymentMethod && { method: row.paymentMethod, reference: row.paymentReference },
+    },
+    row,
+  );
 
 /** A money call's answer. The card is as the entry left it, so a replay answers the same. */
 export const toSettlement = (entry: TransactionRow, card: CardRow | null): Settlement => ({

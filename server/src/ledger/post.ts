@@ -49,8 +49,10 @@ export async function post(db: Db, postings: readonly Posting[]): Promise<boolea
   // Every process locks customers in one order, so batches cannot deadlock.
   const rows = [...firstPerCustomer.values()]
     .sort((a, b) => (a.customerId < b.customerId ? -1 : 1))
-    .map(({ card, entry, notice, ...guard }) => ({
-      ...toColumns(guard),
+    .map(({ customerId, version, lastVisitAt, card, entry, notice }) => ({
+      customer_id: customerId,
+      version,
+      last_visit_at: lastVisitAt,
       card: card && toColumns(card),
       entry: toColumns(entry),
       notice: notice && toColumns(notice),

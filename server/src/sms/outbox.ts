@@ -36,9 +36,10 @@ const claim = prepared<ClaimedText>(
    )
    update messages set claimed_at = $1
    where id = any (array(
-     select id from messages where id = any (array(select id from turns)) and claimed_at is null
+     select id from messages
+     where id = any (array(select id from turns)) and status = 'queued' and claimed_at is null
      for no key update skip locked
-   ))
+   )) and status = 'queued'
    returning id, shop_id, recipient, body, created_at`,
 );
 
