@@ -26,7 +26,7 @@ const SETTINGS = [
   'log_line_prefix=',
   'shared_buffers=64MB',
   // ANALYZE holds the only connection, so it takes a smaller sample.
-  'default_statistics_target=25',
+  'default_statistics_target=10',
   'random_page_cost=1.1',
 ];
 
