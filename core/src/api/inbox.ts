@@ -2,7 +2,13 @@ import { z } from 'zod';
 import { id, out, pageOf, pageQuery } from './fields';
 import { route } from './route';
 
-export const noticeKinds = ['refund', 'reversal', 'phone_changed', 'sms_low'] as const;
+export const noticeKinds = [
+  'refund',
+  'reversal',
+  'phone_changed',
+  'sms_low',
+  'daily_report',
+] as const;
 export type NoticeKind = (typeof noticeKinds)[number];
 
 export const noticeSchema = z.object({

@@ -1,0 +1,81 @@
+import { z } from 'zod';
+import { problem } from '../problems';
+import { byId, line, orNull, out, pageOf, pageQuery } from './fields';
+import { route } from './route';
+
+export const printerKinds = ['system', 'network'] as const;
+export const paperWidths = [58, 80] as const;
+export type PaperWidth = (typeof paperWidths)[number];
+export const DEFAULT_PRINTER_PORT = 9100;
+
+export const printerSchema = z.object({
+  id: out.id,
+  shopId: out.id,
+  kind: z.enum(printerKinds),
+  host: z.string().nullable(),
+  port: z.int(),
+  widthMm: z.literal(paperWidths),
+});
+export type Printer = z.output<typeof printerSchema>;
+
+const isHost = (text: string) =>
+  /^[\d.]+$/.test(text) ? z.regexes.ipv4.test(text) : z.regexes.hostname.test(text);
+
+/** An IPv4 address or a host name. A Chinese keyboard types `。` for the dot. */
+const host = line(253)
+  .overwrite((text) => text.normalize('NFKC').replaceAll('。', '.').toLowerCase())
+  .refine(isHost, problem('bad_host'));
+
+const printerFields = z.object({
+  kind: z.enum(printerKinds),
+  host: orNull(host),
+  port: z.int().min(1).max(65_535),
+  widthMm: z.literal(paperWidths),
+});
+
+/** A whole printer. An edit is checked against this after it is laid over the stored one. */
+export const printerTerms = printerFields
+  .extend({
+    host: printerFields.shape.host.default(null),
+    port: printerFields.shape.port.default(DEFAULT_PRINTER_PORT),
+  })
+  .refine((printer) => printer.kind === 'system' || printer.host !== null, {
+    path: ['host'],
+    ...problem('required'),
+  });
+
+export const listPrinters = route({
+  method: 'GET',
+  path: '/printers',
+  summary: "The shop's printers",
+  access: 'staff',
+  query: pageQuery,
+  answer: pageOf(printerSchema),
+});
+
+export const addPrinter = route({
+  method: 'POST',
+  path: '/printers',
+  summary: 'Add a printer. Only phones connect to it, never the server',
+  access: 'settings',
+  body: printerTerms,
+  answer: printerSchema,
+});
+
+export const editPrinter = route({
+  method: 'PATCH',
+  path: '/printers/:id',
+  summary: 'Edit a printer',
+  access: 'settings',
+  params: byId,
+  body: printerFields.partial(),
+  answer: printerSchema,
+});
+
+export const removePrinter = route({
+  method: 'DELETE',
+  path: '/printers/:id',
+  summary: 'Remove a printer',
+  access: 'settings',
+  params: byId,
+});
