@@ -9,6 +9,7 @@ import * as errors from './errors';
 import * as home from './home';
 import * as inbox from './inbox';
 import * as members from './members';
+import * as printing from './printing';
 import * as staff from './staff';
 import * as texts from './texts';
 
@@ -22,6 +23,7 @@ const subjects = {
   home,
   inbox,
   members,
+  printing,
   staff,
   texts,
 };
