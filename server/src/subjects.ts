@@ -1,10 +1,13 @@
 import { accounts } from './accounts';
 import { activity } from './activity';
+import { analytics } from './analytics';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
+import { expenses } from './expenses';
 import { home } from './home';
 import { inbox } from './inbox';
 import { ledger } from './ledger';
+import { printers } from './printers';
 import { sms } from './sms';
 import { staff } from './staff';
 import type { Subject } from './subject';
@@ -19,4 +22,7 @@ export const subjects: Subject[] = [
   ledger,
   sms,
   home,
+  printers,
+  expenses,
+  analytics,
 ];

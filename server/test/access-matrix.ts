@@ -5,6 +5,8 @@ let plates = 10_000;
 const newPlate = () => `粤B${plates++}`;
 const newName = () => randomUUID().slice(0, 8);
 const payment = { method: 'cash' };
+const newPrinter = { kind: 'system', widthMm: 58 };
+const newExpense = { category: 'Soap', amountFen: 100, date: '2026-01-01' };
 export const MEMBER_PHONE = '13800138000';
 
 /** One of everything that a request can name, fresh for each call that may use it up. */
@@ -35,6 +37,8 @@ export async function stock({ call }: TestShop, staff: string) {
     vehicle,
     customer,
     invite,
+    printer: await make('/printers', newPrinter),
+    expense: await make('/expenses', newExpense),
     card: card.id,
     wash: wash.transaction.id,
   };
@@ -84,6 +88,7 @@ const washing = (ids: Ids) => ({
   serviceId: ids.service,
   allowRepeat: true,
 });
+const inJanuary = () => ({ query: { from: '2026-01-01', to: '2026-01-31' } });
 const selling = (ids: Ids) => ({ productId: ids.product, payment, allowRepeat: true });
 
 /** Written from docs/permissions.md, never from the routes. A new route needs a line here. */
@@ -110,6 +115,7 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'POST /shops/leave': rule(STAFF),
   'GET /services': rule(STAFF),
   'GET /card-products': rule(STAFF),
+  'GET /printers': rule(STAFF),
   'GET /transactions': [
     rule(STAFF),
     rule(COUNTER.concat('analytics'), (ids) => ({ query: { cardId: ids.card } })),
@@ -144,6 +150,20 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'DELETE /vehicles/:id': rule(['customers'], the('vehicle')),
 
   'GET /day-summary': rule(['analytics']),
+  'GET /analytics/customers': rule(['analytics'], inJanuary),
+  'GET /analytics/cards': rule(['analytics'], inJanuary),
+  'GET /analytics/income': rule(['analytics'], inJanuary),
+  'GET /analytics/staff': rule(['analytics'], inJanuary),
+  'GET /expenses': rule(['analytics']),
+  'POST /expenses': rule(['analytics'], sending(newExpense)),
+  'PATCH /expenses/:id': rule(['analytics'], the('expense', { amountFen: 200 })),
+  'DELETE /expenses/:id': rule(['analytics'], the('expense')),
+
+  'POST /printers': rule(['settings'], sending(newPrinter)),
+  'PATCH /printers/:id': rule(['settings'], the('printer', { widthMm: 80 })),
+  'DELETE /printers/:id': rule(['settings'], the('printer')),
+  'GET /daily-report': rule(['settings']),
+  'PATCH /daily-report': rule(['settings'], sending({ time: '07:30' })),
 
   'GET /messaging': rule(['settings']),
   'PATCH /messaging': [

@@ -20,6 +20,8 @@ export interface AccountTables {
     oaAppId: string | null;
     reminderLeadDays: Generated<number>;
     dailyReportTime: Generated<string>;
+    dailyReportEnabled: Generated<boolean>;
+    lastReportedDay: string | null;
     createdAt: Instant;
   };
   staff: {

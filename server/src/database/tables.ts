@@ -1,7 +1,15 @@
 import type { AccountTables } from '../accounts/tables';
 import type { CatalogueTables } from '../catalogue/tables';
 import type { CustomerTables } from '../customers/tables';
+import type { ExpenseTables } from '../expenses/tables';
 import type { LedgerTables } from '../ledger/tables';
+import type { PrinterTables } from '../printers/tables';
 import type { SmsTables } from '../sms/tables';
 
-export type Tables = AccountTables & CatalogueTables & CustomerTables & LedgerTables & SmsTables;
+export type Tables = AccountTables &
+  CatalogueTables &
+  CustomerTables &
+  LedgerTables &
+  SmsTables &
+  PrinterTables &
+  ExpenseTables;

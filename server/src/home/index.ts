@@ -1,23 +1,20 @@
 import { getHome } from '@carwash/core/api/home';
 import { may } from '@carwash/core/permissions';
 import { TRIAL_LOW_DAYS, trialDaysLeft } from '@carwash/core/plan';
-import { addDays, shopDay, shopInstant, type Day } from '@carwash/core/shop-time';
+import { addDays, shopDay } from '@carwash/core/shop-time';
 import { LOW_SMS_BALANCE_FEN } from '@carwash/core/texts';
 import { sql } from 'kysely';
 import { now } from '../clock';
+import { newMembersOn } from '../customers/new-members';
 import type { Db } from '../database/db';
 import { sumTakings, takingsByStaff } from '../ledger/takings';
 import type { Subject } from '../subject';
 
-const shopState = (db: Db, shopId: string, day: Day) =>
+const shopState = (db: Db, shopId: string) =>
   db
     .selectFrom('smsAccounts')
     .select([
       sql<boolean>`enabled and balance_fen < ${LOW_SMS_BALANCE_FEN}`.as('smsLow'),
-      sql<number>`(select count(*) from customers where shop_id = ${shopId}
-        and created_at >= ${shopInstant(day)} and created_at < ${shopInstant(addDays(day, 1))})`.as(
-        'newMembers',
-      ),
       sql<boolean>`not exists (select from services where shop_id = ${shopId} and not archived)`.as(
         'service',
       ),
@@ -34,10 +31,11 @@ export const home: Subject = {
     api.on(getHome, async ({ caller: { staff, shop } }) => {
       const at = now();
       const day = shopDay(at);
-      const [todays, yesterdays, state] = await Promise.all([
+      const [todays, yesterdays, state, newMembers] = await Promise.all([
         takingsByStaff(db, shop.id, day),
         takingsByStaff(db, shop.id, addDays(day, -1)),
-        shopState(db, shop.id, day),
+        shopState(db, shop.id),
+        newMembersOn(db, shop.id, day),
       ]);
       const revenue = (rows: typeof todays) =>
         sumTakings(rows.filter((row) => may(staff, 'analytics') || row.staffId === staff.id))
@@ -53,7 +51,7 @@ export const home: Subject = {
         washes: sumTakings(todays).washes,
         revenueFen: revenue(todays),
         yesterdayRevenueFen: revenue(yesterdays),
-        newMembers: state.newMembers,
+        newMembers,
         trialDaysLeft: daysLeft,
         banners: (['trial_low', 'sms_low', 'read_only'] as const).filter((banner) => due[banner]),
         firstSteps: (['service', 'product', 'card'] as const).filter(

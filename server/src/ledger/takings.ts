@@ -2,19 +2,14 @@ import type { PaymentMethod, Takings } from '@carwash/core/api/ledger';
 import type { Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import type { Db } from '../database/db';
+import { income, total, transactionsIn, washes } from './figures';
 
-/** What a transaction adds to income. A redeem spends money that was counted when it was paid in. */
-const income = sql`(case kind when 'redeem' then 0 when 'refund' then -amount_fen else amount_fen end)`;
-const washes = sql`(case when kind not in ('redeem', 'cash_wash') then 0 when reverses_id is null then 1 else -1 end)`;
-
-const total = (of: unknown) => sql<number>`coalesce(sum(${of}), 0)`;
 const by = (method: PaymentMethod) =>
   sql`(case when payment_method = ${method} then ${income} else 0 end)`;
 
-/** The one definition of a day's figures. A reversal counts on its own day, against the original's staff. */
+/** A day's figures. A reversal counts against the original's staff. */
 export const takingsByStaff = (db: Db, shopId: string, day: Day) =>
-  db
-    .selectFrom('transactions')
+  transactionsIn(db, shopId, { from: day, to: day })
     .select([
       'creditedStaffId as staffId',
       sql<string>`(select name from staff where id = credited_staff_id)`.as('name'),
@@ -27,8 +22,6 @@ export const takingsByStaff = (db: Db, shopId: string, day: Day) =>
       total(income).as('incomeFen'),
       total(washes).as('washes'),
     ])
-    .where('shopId', '=', shopId)
-    .where('day', '=', day)
     .groupBy('creditedStaffId')
     .orderBy('incomeFen', 'desc')
     .execute();

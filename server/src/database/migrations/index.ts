@@ -1,4 +1,5 @@
 import { accounts } from './accounts';
+import { backOffice } from './back-office';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
 import { ledger } from './ledger';
@@ -11,4 +12,5 @@ export const migrations: Record<string, string> = {
   '003-customers': customers,
   '004-ledger': ledger,
   '005-sms': sms,
+  '006-back-office': backOffice,
 };
