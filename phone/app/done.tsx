@@ -8,6 +8,7 @@ import { TextOutcome } from '@/components/counter/TextOutcome';
 import { Icon } from '@/components/Icon';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
+import { SalePrinting } from '@/components/printing/SalePrinting';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
@@ -65,6 +66,7 @@ export default function Done() {
         {(loaded) => (
           <>
             {loaded.text && <TextOutcome {...loaded.text} />}
+            <SalePrinting key={loaded.id} transaction={loaded} />
             <Receipt transaction={loaded} />
           </>
         )}

@@ -13,6 +13,11 @@ export const menu = [
     { name: 'activity', icon: 'time-outline', href: '/activity', needs: 'owner' },
   ],
   [
+    { name: 'expenses', icon: 'wallet-outline', href: '/expenses', needs: 'analytics' },
+    { name: 'dailyReport', icon: 'newspaper-outline', href: '/daily-report', needs: 'settings' },
+  ],
+  [
+    { name: 'printers', icon: 'print-outline', href: '/printers', needs: 'staff' },
     { name: 'messaging', icon: 'chatbubble-outline', href: '/messaging', needs: 'settings' },
     { name: 'inbox', icon: 'notifications-outline', href: '/inbox', needs: 'staff' },
   ],

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
+import { Reprint } from '@/components/printing/Reprint';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
@@ -69,6 +70,7 @@ export function EntrySheet({ id, onOpen, onClose }: Props) {
       <Loaded query={query} skeleton={[200]}>
         {(loaded) => <Facts entry={loaded} />}
       </Loaded>
+      {entry && <Reprint key={entry.id} transaction={entry} />}
       {!!linkedId && (
         <Row
           card

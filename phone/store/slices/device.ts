@@ -6,7 +6,14 @@ import type { Language } from '@/locales';
 interface Device {
   address: string | null;
   language: Language | null;
+  /** Null prints nothing. Without a choice, the shop's first printer is used. */
+  printerId?: string | null;
+  printsWashes?: boolean;
+  /** The latest transactions sent to a printer, so that coming back to one never prints it again. */
+  printedIds?: string[];
 }
+
+const PRINTED_IDS_KEPT = 50;
 
 const unset: Device = { address: null, language: null };
 
@@ -23,11 +30,26 @@ export const device = createSlice({
     languageChosen(state, { payload }: PayloadAction<Language | null>) {
       state.language = payload;
     },
+    printerChosen(state, { payload }: PayloadAction<string | null>) {
+      state.printerId = payload;
+    },
+    washPrintingSwitched(state, { payload }: PayloadAction<boolean>) {
+      state.printsWashes = payload;
+    },
+    printingStarted(state, { payload }: PayloadAction<string>) {
+      state.printedIds = [payload, ...(state.printedIds ?? [])].slice(0, PRINTED_IDS_KEPT);
+    },
   },
   selectors: {
     selectAddress: ({ address }) => (address ?? configuredAddress).replace(/\/+$/, ''),
   },
 });
 
-export const { addressChosen, languageChosen } = device.actions;
+export const {
+  addressChosen,
+  languageChosen,
+  printerChosen,
+  printingStarted,
+  washPrintingSwitched,
+} = device.actions;
 export const { selectAddress } = device.selectors;

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup } from '@/components/Row';
+import { Toggle } from '@/components/Toggle';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { washPrintingSwitched } from '@/store/slices/device';
+
+export function WashSwitch() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const printsWashes = useAppSelector((state) => !!state.device.printsWashes);
+  return (
+    <RowGroup>
+      <Toggle
+        inset
+        title={t('printing.printWashes')}
+        subtitle={t('printing.printWashesDetail')}
+        value={printsWashes}
+        onChange={(on) => dispatch(washPrintingSwitched(on))}
+      />
+    </RowGroup>
+  );
+}
