@@ -18,6 +18,7 @@ const icons = {
   reversal: 'arrow-undo-outline',
   phone_changed: 'call-outline',
   sms_low: 'chatbubble-outline',
+  daily_report: 'bar-chart-outline',
 } as const;
 
 export default function Inbox() {
@@ -30,6 +31,7 @@ export default function Inbox() {
   function open({ id, kind, data, readAt }: Notice) {
     if (!readAt) void markRead({ body: { ids: [id] } });
     if (kind === 'sms_low') router.push('/messaging');
+    else if (kind === 'daily_report') router.push(`/day-summary?date=${data.date}`);
     else if (data.customerId) router.push(`/customers/${data.customerId}`);
   }
 

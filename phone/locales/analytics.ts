@@ -1,6 +1,5 @@
 export const en = {
   title: 'Analytics',
-  tab: 'Analytics',
   subject: 'Subject',
   subjects: { income: 'Income', customers: 'Customers', cards: 'Cards', staff: 'Staff' },
   range: {
@@ -15,26 +14,24 @@ export const en = {
   chart: {
     daily: 'Each bar is one day',
     grouped: 'Each bar is up to {{days}} days',
-    total: '{{name}}: {{total}}',
   },
-  income: { income: 'Income', expense: 'Expenses', net: 'Income less expenses' },
+  income: {
+    income: 'Income',
+    issues: 'Cards sold',
+    topUps: 'Top-ups',
+    cashWashes: 'Washes without a card',
+    refunds: 'Refunds',
+    expense: 'Expenses',
+    net: 'Net income',
+  },
   customers: { added: 'New members', total: 'Members at the end: {{total}}' },
-  cards: {
-    issued: 'Cards issued',
-    active: 'Active cards',
-    used: 'Cards used',
-    washes: 'Card washes',
-  },
+  cards: { issued: 'Cards issued', active: 'Cards active now', used: 'Card washes' },
   staff: {
-    revenue: 'Revenue',
-    redemptions: 'Redemptions',
-    issues: 'Cards issued',
-    none: 'No business in this range',
-    noneDetail: 'Choose a longer range to compare staff.',
+    leaders: 'Highest revenue',
+    work: 'Redemptions {{redemptions}} · Cards issued {{issues}}',
   },
   expenses: {
     title: 'Expenses',
-    open: 'Record expenses',
     add: 'Add expense',
     edit: 'Edit expense',
     remove: 'Delete expense',
@@ -54,13 +51,11 @@ export const en = {
     detail: "Yesterday's revenue, washes and new members, in the owner's inbox.",
     time: 'Time',
     timeHint: 'China time on a 24-hour clock, such as 08:00',
-    notice: 'Report for {{day}}: revenue {{amount}}, washes {{washes}}, new members {{newMembers}}',
   },
 };
 
 export const zh: typeof en = {
   title: '经营分析',
-  tab: '分析',
   subject: '分析项目',
   subjects: { income: '收支', customers: '客户', cards: '会员卡', staff: '员工' },
   range: {
@@ -75,21 +70,21 @@ export const zh: typeof en = {
   chart: {
     daily: '每根柱为 1 天',
     grouped: '每根柱最多 {{days}} 天',
-    total: '{{name}}：{{total}}',
   },
-  income: { income: '收入', expense: '支出', net: '结余' },
+  income: {
+    income: '收入',
+    issues: '开卡',
+    topUps: '充值',
+    cashWashes: '散客洗车',
+    refunds: '退款',
+    expense: '支出',
+    net: '结余',
+  },
   customers: { added: '新增会员', total: '期末会员总数：{{total}}' },
-  cards: { issued: '开卡数', active: '有效卡', used: '已用卡', washes: '刷卡洗车' },
-  staff: {
-    revenue: '营业额',
-    redemptions: '核销次数',
-    issues: '开卡数',
-    none: '这段时间没有业务',
-    noneDetail: '选择更长的时间范围来比较员工业绩。',
-  },
+  cards: { issued: '开卡数', active: '当前有效卡', used: '刷卡洗车' },
+  staff: { leaders: '营业额排行', work: '核销 {{redemptions}} 次 · 开卡 {{issues}} 张' },
   expenses: {
     title: '支出',
-    open: '记录支出',
     add: '添加支出',
     edit: '编辑支出',
     remove: '删除支出',
@@ -109,6 +104,5 @@ export const zh: typeof en = {
     detail: '把昨天的营业额、洗车数和新增会员发到店主的消息里。',
     time: '发送时间',
     timeHint: '北京时间，24 小时制，例如 08:00',
-    notice: '{{day}} 日报：营业额 {{amount}}，洗车 {{washes}} 次，新增会员 {{newMembers}} 位',
   },
 };

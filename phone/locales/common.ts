@@ -1,5 +1,5 @@
 export const en = {
-  tabs: { home: 'Home', customers: 'Customers', shop: 'Shop' },
+  tabs: { home: 'Home', customers: 'Customers', analytics: 'Analytics', shop: 'Shop' },
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
@@ -33,7 +33,7 @@ export const en = {
 };
 
 export const zh: typeof en = {
-  tabs: { home: '首页', customers: '客户', shop: '门店' },
+  tabs: { home: '首页', customers: '客户', analytics: '分析', shop: '门店' },
   add: '添加',
   back: '返回',
   cancel: '取消',

@@ -9,6 +9,8 @@ export const en = {
     reversal_free: '{{staff}} reversed a wash: {{subject}}',
     phone_changed: '{{staff}} changed a phone number: {{subject}}',
     sms_low: 'Credit for texts is running out',
+    daily_report:
+      'Report for {{date}}: revenue {{revenue}}, washes {{washes}}, new members {{newMembers}}',
   },
 };
 
@@ -23,5 +25,7 @@ export const zh: typeof en = {
     reversal_free: '{{staff}} 冲正了一次洗车：{{subject}}',
     phone_changed: '{{staff}} 修改了手机号：{{subject}}',
     sms_low: '短信即将用完',
+    daily_report:
+      '{{date}} 日报：营业额 {{revenue}}，洗车 {{washes}} 次，新增会员 {{newMembers}} 位',
   },
 };

@@ -2,6 +2,7 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import * as accounts from './accounts';
 import * as activity from './activity';
+import * as analytics from './analytics';
 import * as catalogue from './catalogue';
 import * as common from './common';
 import * as counter from './counter';
@@ -16,6 +17,7 @@ import * as texts from './texts';
 const subjects = {
   accounts,
   activity,
+  analytics,
   catalogue,
   common,
   counter,

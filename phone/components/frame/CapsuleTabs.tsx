@@ -18,6 +18,7 @@ const capsuleWidth = (tabCount: number) => OPEN_WIDTH + (tabCount - 1) * 68 + sp
 const tabs = [
   { route: 'index', subject: 'home', icon: 'home', needs: 'staff' },
   { route: 'customers', subject: 'customers', icon: 'people', needs: 'customers' },
+  { route: 'analytics', subject: 'analytics', icon: 'bar-chart', needs: 'analytics' },
   { route: 'shop', subject: 'shop', icon: 'storefront', needs: 'staff' },
 ] as const satisfies readonly ({ needs: Ability } & Record<string, string>)[];
 

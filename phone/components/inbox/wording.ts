@@ -7,6 +7,10 @@ export const noticeText = ({ kind, data }: Notice): string =>
     staff: data.staffName,
     subject: data.subject,
     amount: formatYuan(Number(data.amountFen ?? 0)),
+    date: data.date,
+    revenue: formatYuan(Number(data.revenueFen ?? 0)),
+    washes: data.washes,
+    newMembers: data.newMembers,
     // A count card's wash moves no money.
     context: data.amountFen === 0 ? 'free' : undefined,
   });

@@ -1,0 +1,88 @@
+import { editDailyReport, type DailyReportSettings } from '@carwash/core/api/analytics';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Field } from '@/components/Field';
+import { FormSheet } from '@/components/FormSheet';
+import { Loaded } from '@/components/Loaded';
+import { Row, RowGroup } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Toggle } from '@/components/Toggle';
+import { useApiForm } from '@/hooks/useApiForm';
+import { toastFailure } from '@/services/failures';
+import { useDailyReportQuery, useEditDailyReportMutation } from '@/store/api/analytics';
+
+/** Reads `8:00`, `8：00`, `8.00` and `0800` as `08:00`. */
+const asClockTime = (typed: string) =>
+  typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^(\d{1,2})[:.]?(\d{2})$/, '$1:$2')
+    .padStart(5, '0');
+
+function TimeSheet({ time, onClose }: Pick<DailyReportSettings, 'time'> & { onClose: () => void }) {
+  const { t } = useTranslation();
+  const [edit] = useEditDailyReportMutation();
+  const form = useApiForm({
+    schema: editDailyReport.body,
+    defaults: { time },
+    toBody: (values) => ({ time: asClockTime(values.time) }),
+    send: (body) => edit({ body }).unwrap(),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet title={t('analytics.report.title')} form={form} onClose={onClose}>
+      <Field
+        form={form}
+        name="time"
+        label={t('analytics.report.time')}
+        hint={t('analytics.report.timeHint')}
+        keyboardType="numbers-and-punctuation"
+      />
+    </FormSheet>
+  );
+}
+
+function Settings() {
+  const { t } = useTranslation();
+  const query = useDailyReportQuery();
+  const [edit, { isLoading }] = useEditDailyReportMutation();
+  const [timing, setTiming] = useState(false);
+  return (
+    <Loaded query={query} skeleton={[160]}>
+      {({ enabled, time }) => (
+        <>
+          <RowGroup>
+            <Toggle
+              inset
+              title={t('analytics.report.send')}
+              subtitle={t('analytics.report.detail')}
+              value={enabled}
+              disabled={isLoading}
+              onChange={(on) =>
+                edit({ body: { enabled: on } })
+                  .unwrap()
+                  .catch(toastFailure)
+              }
+            />
+            <Row
+              icon="time-outline"
+              title={t('analytics.report.time')}
+              value={time}
+              onPress={() => setTiming(true)}
+            />
+          </RowGroup>
+          {timing && <TimeSheet time={time} onClose={() => setTiming(false)} />}
+        </>
+      )}
+    </Loaded>
+  );
+}
+
+export default function DailyReport() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('analytics.report.title')} needs="settings" backTo="/shop">
+      <Settings />
+    </Screen>
+  );
+}

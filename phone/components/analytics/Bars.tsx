@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-gifted-charts';
+import { colors, space, typography } from '@/theme';
+import { axisFor } from './chart-maths';
+
+const HEIGHT = 150;
+const WIDEST_BAR = 36;
+const DIGIT_WIDTH = 8;
+
+interface Props {
+  /** What the chart shows, for a screen reader. */
+  label: string;
+  /** The bars of a group stand side by side. */
+  groups: { name?: string; bars: { value: number; color: string }[] }[];
+}
+
+/** A bar chart that fits its card without scrolling. */
+export function Bars({ label, groups }: Props) {
+  const [fullWidth, setFullWidth] = useState(0);
+  const { step, above, below } = axisFor(groups.flatMap(({ bars }) => bars.map((b) => b.value)));
+  const axisWidth = (String(step * Math.max(above, below)).length + 1) * DIGIT_WIDTH;
+  const width = fullWidth - axisWidth;
+  const slot = width / groups.length;
+  const barsInGroup = groups[0]?.bars.length ?? 1;
+  const barWidth = Math.min(WIDEST_BAR, (slot * 0.7) / barsInGroup);
+  const gap = slot - barWidth * barsInGroup;
+  const stepHeight = HEIGHT / (above + below);
+  const data = groups.flatMap(({ name, bars }) =>
+    bars.map(({ value, color }, index) => ({
+      value,
+      frontColor: color,
+      label: name,
+      spacing: index === barsInGroup - 1 ? gap : 0,
+    })),
+  );
+  return (
+    <View
+      role="img"
+      aria-label={label}
+      onLayout={(event) => setFullWidth(event.nativeEvent.layout.width)}
+      style={styles.frame}
+    >
+      {width > 0 && (
+        <BarChart
+          data={data}
+          width={width}
+          height={stepHeight * above}
+          stepHeight={stepHeight}
+          stepValue={step}
+          maxValue={step * above}
+          noOfSections={above}
+          negativeStepHeight={stepHeight}
+          negativeStepValue={step}
+          mostNegativeValue={-step * below}
+          noOfSectionsBelowXAxis={below}
+          barWidth={barWidth}
+          spacing={gap}
+          // The browser build draws this space twice.
+          initialSpacing={gap / 4}
+          endSpacing={0}
+          barBorderRadius={Math.min(space.xs, barWidth / 2)}
+          yAxisLabelWidth={axisWidth}
+          yAxisThickness={0}
+          yAxisTextStyle={styles.axis}
+          xAxisLabelTextStyle={styles.axis}
+          xAxisColor={colors.outline}
+          rulesType="solid"
+          rulesColor={colors.hairline}
+          disableScroll
+          disablePress
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: HEIGHT, overflow: 'hidden' },
+  axis: { ...typography.caption, color: colors.muted },
+});
