@@ -33,6 +33,7 @@ export function SalePrinting({ transaction }: { transaction: Transaction }) {
   const sendUnasked = useEffectEvent(send);
   useEffect(() => {
     if (due) void sendUnasked();
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an effect event is never a dependency
   }, [due]);
 
   if (wanted && error && !printers) {

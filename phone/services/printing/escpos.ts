@@ -8,7 +8,8 @@ const CHINESE_ON = '\x1c&';
 // A printer without a cutter needs the blank lines to tear the receipt off.
 const FEED_AND_CUT = '\x1bd\x04\x1dVB\x00';
 
-const encode = (text: string) => iconv.encode(text, 'gb18030');
+// iconv-lite is typed with Node's Buffer, which the app's types do not have.
+const encode = (text: string) => iconv.encode(text, 'gb18030') as Uint8Array;
 
 /** One byte prints one column wide, and a two-byte character two. */
 const widthOf = (text: string) => encode(text).length;
