@@ -27,6 +27,7 @@ export const refusals = {
   balance_limit: [409, 'A card holds at most ¥1,000,000, and as much again in bonus'],
 
   plate_taken: [409, 'Another vehicle in this shop has that plate'],
+  reader_busy: [429, 'The plate reader is busy. Try again, or type the plate'],
   name_taken: [409, 'That name is already in use'],
 
   email_taken: [409, 'That email already has an account'],

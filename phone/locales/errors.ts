@@ -48,6 +48,7 @@ export const zh: typeof en = {
     balance_limit: '每张卡的本金和赠送金额各不能超过 ¥1,000,000',
 
     plate_taken: '本店已有车辆使用此车牌',
+    reader_busy: '车牌识别正忙，请重试或手动输入',
     name_taken: '此名称已被使用',
 
     email_taken: '此邮箱已注册',
@@ -77,6 +78,9 @@ export const zh: typeof en = {
     bad_time: '请输入时间，如 08:30',
     bad_phone: '请输入由数字组成的电话号码',
     bad_plate: '车牌只能包含字母、数字和汉字',
+    bad_picture: '无法读取此图片，请使用 JPEG、PNG 或 WebP',
+    damaged_picture: '图片已损坏或不完整',
+    heic_picture: '无法读取 HEIC 或 AVIF 图片，请使用 JPEG、PNG 或 WebP',
     bad_amount: '请输入金额（元），如 19.90',
     bad_host: '请输入地址，如 192.168.1.100',
     amount_negative: '金额不能为负数',

@@ -15,6 +15,8 @@ export interface Route {
   keyed?: true;
   /** A body that is not JSON, and that the handler reads itself. */
   consumes?: 'multipart/form-data' | 'text/xml';
+  /** The file field of a multipart body, for the OpenAPI document. */
+  upload?: string;
   /** An answer that is not JSON, and that the handler sends itself. */
   produces?: string;
   params?: z.ZodType;

@@ -61,6 +61,10 @@ const documented = (route: Route) => ({
   ...(route.params && { params: route.params }),
   ...(route.query && { querystring: route.query }),
   ...(route.body && { body: route.body }),
+  ...(route.upload && {
+    consumes: ['multipart/form-data'],
+    body: z.object({ [route.upload]: z.file() }),
+  }),
   ...(route.keyed && { headers: keyHeader }),
   ...(route.answer && { response: { 200: route.answer } }),
 });
@@ -88,6 +92,9 @@ export function createApi(app: FastifyInstance, db: Db): Api {
 
   async function receive(route: Route, request: FastifyRequest) {
     try {
+      // A form leaves `body` unset, which a JSON route would take for an empty edit.
+      if (request.isMultipart() && route.consumes !== 'multipart/form-data')
+        throw new Refusal('invalid', { fields: { body: { code: 'invalid' } } });
       const headers = valid(route.keyed && keyHeader, request.headers);
       return {
         key: (headers as z.output<typeof keyHeader> | undefined)?.['idempotency-key'],

@@ -2,6 +2,7 @@ import { route } from '@carwash/core/api/route';
 import { Refusal } from '@carwash/core/refusals';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
@@ -105,6 +106,7 @@ export async function createApp(
   });
 
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
+  await app.register(multipart);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

@@ -59,7 +59,7 @@ it('answers odd values in every documented field without a 5xx', { timeout: 180_
       .replace(/\{\w+\}/g, ids[template.split('/')[2]!] ?? randomUUID());
     for (const [method, operation] of Object.entries<any>(methods)) {
       const inBody = Object.keys(
-        operation.requestBody?.content['application/json'].schema.properties ?? {},
+        operation.requestBody?.content['application/json']?.schema.properties ?? {},
       );
       const inQuery = (operation.parameters ?? []).filter((each: any) => each.in === 'query');
       const tries = ODD.flatMap((value): [string, object?][] => [
