@@ -19,18 +19,21 @@ export interface Membership {
 const sharedAbilities = {
   lookUp: ['scan', 'redeem', 'issue', 'refund', 'customers'],
   addVehicle: ['scan', 'customers'],
+  readGroups: ['customers', 'settings'],
 } as const satisfies Record<string, readonly Permission[]>;
 
 /** What a route or a button asks of a staff member. `staff` is anyone active in the shop. */
 export type Ability = Permission | keyof typeof sharedAbilities | 'staff' | 'owner';
+
+const isShared = (ability: Ability): ability is keyof typeof sharedAbilities =>
+  ability in sharedAbilities;
 
 /** The permission matrix. The server enforces it and the app hides by it. */
 export function may(member: Membership | null | undefined, ability: Ability): boolean {
   if (!member?.active) return false;
   if (member.role === 'owner' || ability === 'staff') return true;
   if (ability === 'owner') return false;
-  const granting: readonly Permission[] =
-    ability === 'lookUp' || ability === 'addVehicle' ? sharedAbilities[ability] : [ability];
+  const granting: readonly Permission[] = isShared(ability) ? sharedAbilities[ability] : [ability];
   return granting.some((permission) => member.permissions.includes(permission));
 }
 

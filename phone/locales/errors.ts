@@ -10,6 +10,8 @@ export const en = {
   failures: {
     ...refusalTexts,
     offline: 'Cannot reach the server. Check the connection',
+    not_saved:
+      'No connection, and this plate is not saved on this phone. Try again when connected.',
     no_answer: 'The server did not answer. Check the connection',
     unexpected: 'Something went wrong. Try again',
   },
@@ -20,6 +22,7 @@ export const zh: typeof en = {
   cannotCharge: '网络已断开，无法扣卡',
   failures: {
     offline: '连不上服务器，请检查网络',
+    not_saved: '网络不可用，本机也没有保存这个车牌，请联网后重试。',
     no_answer: '服务器没有响应，请检查网络',
     unexpected: '出错了，请重试',
 

@@ -6,9 +6,10 @@ import { en } from '@/locales/errors';
 
 /**
  * Besides the server's refusals: `offline` means that nothing was sent, `no_answer` that the
- * request left and may have taken effect, and `unexpected` is a fault in the app itself.
+ * request left and may have taken effect, `not_saved` that the server is out of reach and the
+ * saved customer list lacks the plate, and `unexpected` is a fault in the app itself.
  */
-export type FailureCode = RefusalCode | 'offline' | 'no_answer' | 'unexpected';
+export type FailureCode = RefusalCode | 'offline' | 'no_answer' | 'not_saved' | 'unexpected';
 
 export interface Failure extends Omit<ErrorAnswer, 'code'> {
   code: FailureCode;

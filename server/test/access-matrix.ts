@@ -39,6 +39,7 @@ export async function stock({ call }: TestShop, staff: string) {
     invite,
     printer: await make('/printers', newPrinter),
     expense: await make('/expenses', newExpense),
+    group: await make('/groups', { name: newName() }),
     card: card.id,
     wash: wash.transaction.id,
   };
@@ -141,8 +142,18 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'POST /cards/:id/refund': rule(['refund'], the('card', { reason: 'Moving away' })),
   'POST /transactions/:id/reverse': rule(['refund'], the('wash', { note: 'Wrong car' })),
 
-  'GET /customers': rule(['customers']),
-  'PATCH /customers/:id': rule(['customers'], the('customer', { name: 'Member' })),
+  'GET /groups': rule(['customers', 'settings']),
+  'POST /groups': rule(['customers'], () => ({ body: { name: newName() } })),
+  'PATCH /groups/:id': rule(['customers'], (ids) => ({ id: ids.group, body: { name: newName() } })),
+  'DELETE /groups/:id': rule(['customers'], the('group')),
+  'GET /customers': [
+    rule(['customers']),
+    rule(['customers'], (ids) => ({ query: { groupId: ids.group } })),
+  ],
+  'PATCH /customers/:id': rule(['customers'], (ids) => ({
+    id: ids.customer,
+    body: { name: 'Member', groupIds: [ids.group] },
+  })),
   'PATCH /vehicles/:id': rule(['customers'], (ids) => ({
     id: ids.vehicle,
     body: { plate: newPlate(), customerId: ids.customer },

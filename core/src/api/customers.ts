@@ -123,6 +123,12 @@ export const editCustomer = route({
   summary: 'Edit a customer',
   access: 'customers',
   params: byId,
-  body: contactFields.extend({ groupIds: z.array(id).max(100).optional() }),
+  body: contactFields.extend({
+    groupIds: z
+      .array(id)
+      .max(100)
+      .overwrite((ids) => [...new Set(ids)])
+      .optional(),
+  }),
   answer: customerDetailSchema,
 });

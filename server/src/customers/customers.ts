@@ -5,43 +5,20 @@ import {
   listCustomers,
   type CustomerDetail,
 } from '@carwash/core/api/customers';
-import { normalisePhone, phoneShownTo } from '@carwash/core/phones';
-import { plateKey } from '@carwash/core/plates';
-import { found, Refusal } from '@carwash/core/refusals';
-import { DAY_MS } from '@carwash/core/shop-time';
+import { phoneShownTo } from '@carwash/core/phones';
+import { found } from '@carwash/core/refusals';
 import { sql } from 'kysely';
 import { changes, recordActivity } from '../activity/record';
-import { now, today } from '../clock';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
-import { page } from '../http/paging';
 import { notifyOwner } from '../inbox/notify';
 import { accessCards } from '../ledger/cards';
 import { STANDS } from '../ledger/facts';
+import { requireGroups } from './groups';
+import { customerRows, findCustomers } from './list';
 import { shopVehicles, toVehicle } from './vehicles';
 
-const shopCustomers = (db: Db, shopId: string) =>
-  db
-    .selectFrom('customers as c')
-    .selectAll()
-    .select([
-      sql<boolean>`oa_open_id is not null`.as('oaLinked'),
-      sql<
-        string[]
-      >`array(select plate from vehicles where customer_id = c.id and not removed order by id)`.as(
-        'plates',
-      ),
-      sql<number>`(select count(*) from cards where customer_id = c.id and status = 'active'
-        and coalesce(expires_at >= ${today()}, true))`.as('cardCount'),
-    ])
-    .where('shopId', '=', shopId);
-
-/** `strpos`, not `like`, so that `%` and `_` stay text. An empty needle matches nothing. */
-const matches = (shopId: string, q: string) => sql<boolean>`(
-  strpos(lower(replace(normalize(name, nfkc), ' ', '')), nullif(${q.normalize('NFKC').replaceAll(' ', '').toLowerCase()}, '')) > 0
-  or strpos(phone, nullif(${normalisePhone(q)}, '')) > 0
-  or id in (select customer_id from vehicles where shop_id = ${shopId} and not removed
-    and strpos(plate_key, nullif(${plateKey(q)}, '')) > 0))`;
+const shopCustomers = (db: Db, shopId: string) => customerRows(db).where('shopId', '=', shopId);
 
 const ofLastWash = (column: string) => sql<string | null>`(
   select ${sql.ref(column)} from transactions t where vehicle_id = vehicles.id and ${sql.raw(STANDS)}
@@ -70,30 +47,16 @@ async function customerDetail(db: Db, staff: Staff, id: string): Promise<Custome
   };
 }
 
-/** No group can be made yet, so every group id is unknown. */
-function requireGroups(ids: readonly string[]): void {
-  if (ids.length > 0) throw new Refusal('not_found');
-}
-
 export function customerRoutes(api: Api, db: Db): void {
-  api.on(listCustomers, async ({ caller: { shop }, query }) => {
-    requireGroups(query.groupId ? [query.groupId] : []);
-    let rows = shopCustomers(db, shop.id);
-    if (query.q) rows = rows.where(matches(shop.id, query.q));
-    if (query.notSeenDays) {
-      const since = new Date(now().getTime() - query.notSeenDays * DAY_MS);
-      rows = rows.where(sql<boolean>`coalesce(last_visit_at, created_at) < ${since}`);
-    }
-    return page(rows, query);
-  });
+  api.on(listCustomers, ({ caller, query }) => findCustomers(db, caller.shop.id, query));
 
   api.on(getCustomer, ({ caller, params }) => customerDetail(db, caller.staff, params.id));
 
   api.on(editCustomer, ({ caller: { staff }, params, body }) =>
     db.transaction().execute(async (trx) => {
+      await requireGroups(trx, staff.shopId, body.groupIds ?? []);
       const locked = shopCustomers(trx, staff.shopId).where('id', '=', params.id).forNoKeyUpdate();
       const was = found(await locked.executeTakeFirst());
-      requireGroups(body.groupIds ?? []);
       if (changes(was, body))
         await trx.updateTable('customers').set(body).where('id', '=', was.id).execute();
       const customer = await customerDetail(trx, staff, was.id);

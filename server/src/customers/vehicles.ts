@@ -1,4 +1,5 @@
 import { addVehicle, editVehicle, findVehicle, removeVehicle } from '@carwash/core/api/customers';
+import type { Received } from '@carwash/core/api/route';
 import { may } from '@carwash/core/permissions';
 import { guessRegion, isUnusualPlate, plateKey } from '@carwash/core/plates';
 import { found, Refusal } from '@carwash/core/refusals';
@@ -26,10 +27,20 @@ function refuseTakenPlate(error: unknown): never {
   throw violates(error, 'vehicles_plate') ? new Refusal('plate_taken') : error;
 }
 
-async function addCustomer(trx: Db, shopId: string, name?: string | null, phone?: string | null) {
-  const id = newId();
-  await trx.insertInto('customers').values({ id, shopId, name, phone, createdAt: now() }).execute();
-  return id;
+type NewVehicle = Received<typeof addVehicle>['body'];
+
+async function addCustomer(
+  trx: Db,
+  shopId: string,
+  { name, phone, plate = '' }: Partial<NewVehicle> = {},
+) {
+  const customer = { id: newId(), shopId, name, phone, createdAt: now() };
+  // With the plate already in place, the vehicle's trigger need not index the customer again.
+  await trx
+    .insertInto('customers')
+    .values({ ...customer, plateKeys: plateKey(plate) })
+    .execute();
+  return customer.id;
 }
 
 /** Makes any charge in flight for this customer read its facts again. */
@@ -47,6 +58,17 @@ const touchCustomer = async (trx: Db, shopId: string, id: string) =>
 const lockVehicle = async (trx: Db, shopId: string, id: string) =>
   found(await shopVehicles(trx, shopId).where('id', '=', id).forUpdate().executeTakeFirst());
 
+/** Adds a vehicle to `customerId`, or else to a new customer. Call it inside a transaction. */
+export async function createVehicle(trx: Db, shopId: string, sent: NewVehicle) {
+  const { plate, region = guessRegion(plate), insuranceDue, inspectionDue } = sent;
+  const customerId = sent.customerId
+    ? (await touchCustomer(trx, shopId, sent.customerId)).id
+    : await addCustomer(trx, shopId, sent);
+  const vehicle = { id: newId(), shopId, customerId, plate, region, insuranceDue, inspectionDue };
+  const insert = trx.insertInto('vehicles').values({ ...vehicle, plateKey: plateKey(plate) });
+  return toVehicle(await insert.returningAll().executeTakeFirstOrThrow().catch(refuseTakenPlate));
+}
+
 export function vehicleRoutes(api: Api, db: Db): void {
   const inTransaction = <T>(work: (trx: Db) => Promise<T>) =>
     db.transaction().execute(work).catch(refuseTakenPlate);
@@ -59,27 +81,8 @@ export function vehicleRoutes(api: Api, db: Db): void {
   });
 
   api.on(addVehicle, async ({ caller: { staff }, body }) => {
-    const { shopId } = staff;
-    const { plate, region = guessRegion(plate), insuranceDue, inspectionDue } = body;
     if (!may(staff, body.customerId ? 'customers' : 'scan')) throw new Refusal('no_permission');
-    return inTransaction(async (trx) => {
-      const customerId = body.customerId
-        ? (await touchCustomer(trx, shopId, body.customerId)).id
-        : await addCustomer(trx, shopId, body.name, body.phone);
-      const vehicle = {
-        id: newId(),
-        shopId,
-        customerId,
-        plate,
-        plateKey: plateKey(plate),
-        region,
-        insuranceDue,
-        inspectionDue,
-      };
-      return toVehicle(
-        await trx.insertInto('vehicles').values(vehicle).returningAll().executeTakeFirstOrThrow(),
-      );
-    });
+    return inTransaction((trx) => createVehicle(trx, staff.shopId, body));
   });
 
   api.on(editVehicle, ({ caller: { staff }, params, body: { customerId: movedTo, ...edits } }) =>

@@ -2,6 +2,7 @@ import { accounts } from './accounts';
 import { backOffice } from './back-office';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
+import { groups } from './groups';
 import { ledger } from './ledger';
 import { sms } from './sms';
 
@@ -13,4 +14,5 @@ export const migrations: Record<string, string> = {
   '004-ledger': ledger,
   '005-sms': sms,
   '006-back-office': backOffice,
+  '007-groups': groups,
 };
