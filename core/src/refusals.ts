@@ -40,6 +40,23 @@ export const refusals = {
   already_sent: [409, 'That text has been sent, or is on its way'],
   not_resendable: [409, 'Only the text of a redemption that still stands can be sent again'],
   texts_off: [409, 'Usage texts are turned off'],
+
+  oa_not_bound: [409, 'No official account is bound'],
+  oa_bad_credentials: [409, 'WeChat does not accept this AppID and secret'],
+  oa_address_not_listed: [409, "This server's address is not on the account's IP allow-list"],
+  oa_address_awaits_approval: [
+    409,
+    "The account's administrator must approve this server in WeChat",
+  ],
+  oa_not_permitted: [409, 'WeChat allows this only for a verified service account'],
+  oa_quota_spent: [409, "The account has used up WeChat's quota for this. Try again later"],
+  oa_not_following: [409, 'They no longer follow the account'],
+  oa_no_template: [409, 'No template is set for this notice'],
+  oa_bad_template: [409, "The template's ID or keywords do not match the account's"],
+  oa_undelivered: [409, 'WeChat could not deliver it. They may have turned notices off'],
+  oa_unreachable: [409, 'WeChat is busy or cannot be reached'],
+  oa_no_answer: [409, 'WeChat did not answer'],
+  oa_refused: [409, 'WeChat refused the request'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof refusals;
@@ -56,6 +73,10 @@ export interface RefusalDetails {
   why?: 'kind' | 'reversed' | 'spent';
   /** With `too_many`. */
   retryAfterSeconds?: number;
+  /** With an `oa_` code: WeChat's own number for the error. */
+  errcode?: number;
+  /** With `oa_address_not_listed`: this server's address as WeChat sees it. */
+  serverAddress?: string;
 }
 
 export interface ErrorAnswer extends Omit<RefusalDetails, 'fields'> {

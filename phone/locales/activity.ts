@@ -31,6 +31,9 @@ export const en = {
     reversal: 'Transaction reversed',
     texts_turned_on: 'Usage texts turned on',
     texts_turned_off: 'Usage texts turned off',
+    account_bound: 'Official account bound',
+    account_unbound: 'Official account unbound',
+    member_unlinked: 'WeChat link removed',
   },
   fields: {
     permissions: 'Permissions',
@@ -89,6 +92,9 @@ export const zh: typeof en = {
     reversal: '冲正',
     texts_turned_on: '开启消费短信',
     texts_turned_off: '关闭消费短信',
+    account_bound: '绑定公众号',
+    account_unbound: '解绑公众号',
+    member_unlinked: '解除微信绑定',
   },
   fields: {
     permissions: '权限',

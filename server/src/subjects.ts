@@ -7,6 +7,7 @@ import { expenses } from './expenses';
 import { home } from './home';
 import { inbox } from './inbox';
 import { ledger } from './ledger';
+import { officialAccount } from './official-account';
 import { printers } from './printers';
 import { sms } from './sms';
 import { staff } from './staff';
@@ -21,6 +22,7 @@ export const subjects: Subject[] = [
   customers,
   ledger,
   sms,
+  officialAccount,
   home,
   printers,
   expenses,

@@ -6,6 +6,8 @@ export interface Route {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Under `/api`, with `:name` for each of `params`. */
   path: string;
+  /** Served outside `/api`, where another system insists on the address. */
+  atRoot?: true;
   summary: string;
   /** `public` needs no token, `account` needs no shop. */
   access: 'public' | 'account' | Ability;

@@ -3,6 +3,7 @@ import type { CatalogueTables } from '../catalogue/tables';
 import type { CustomerTables } from '../customers/tables';
 import type { ExpenseTables } from '../expenses/tables';
 import type { LedgerTables } from '../ledger/tables';
+import type { OfficialAccountTables } from '../official-account/tables';
 import type { PrinterTables } from '../printers/tables';
 import type { SmsTables } from '../sms/tables';
 
@@ -11,5 +12,6 @@ export type Tables = AccountTables &
   CustomerTables &
   LedgerTables &
   SmsTables &
+  OfficialAccountTables &
   PrinterTables &
   ExpenseTables;

@@ -113,7 +113,7 @@ export function createApi(app: FastifyInstance, db: Db): Api {
       routes.push(route);
       app.route({
         method: route.method,
-        url: `/api${route.path}`,
+        url: route.atRoot ? route.path : `/api${route.path}`,
         config: { access: route.access },
         schema: documented(route),
         onRequest: (request) => admit(route, request),

@@ -94,6 +94,11 @@ export async function createApp(
   );
   app.setErrorHandler(answerError);
   readJsonBodies(app);
+  app.addContentTypeParser(
+    ['text/xml', 'application/xml'],
+    { parseAs: 'string' },
+    (_request, text, done) => done(null, text),
+  );
   logAnswers(app);
   app.addHook('onRoute', ({ url, config }) => {
     if (url.startsWith('/api/') && !config?.access) throw new Error(`${url} declares no access`);

@@ -2,6 +2,7 @@ import type { TextReason } from '@carwash/core/api/messages';
 import { LOW_SMS_BALANCE_FEN } from '@carwash/core/texts';
 import { now } from '../clock';
 import { prepared, type Db } from '../database/db';
+import type { WeChatTrouble } from '../official-account/wechat-error';
 
 export interface ClaimedText {
   id: string;
@@ -13,7 +14,7 @@ export interface ClaimedText {
 
 export interface Failure {
   id: string;
-  reason: TextReason;
+  reason: TextReason | WeChatTrouble;
 }
 
 // `waiting` hops from shop to shop in the index, so a long backlog costs no more than a short one.

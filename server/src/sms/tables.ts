@@ -1,5 +1,5 @@
 import type { Message } from '@carwash/core/api/messages';
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 import type { Instant } from '../database/db';
 
 export interface SmsTables {
@@ -31,6 +31,10 @@ export interface SmsTables {
     seq: Generated<number>;
     recipient: string | null;
     body: string;
+    /** What a notice through the official account says, by our field names. */
+    facts: ColumnType<Record<string, string> | null, string | null | undefined, never>;
+    /** WeChat's id for it, once accepted. */
+    remoteId: string | null;
     claimedAt: Instant | null;
     createdAt: Instant;
   };

@@ -4,6 +4,7 @@ import { catalogue } from './catalogue';
 import { customers } from './customers';
 import { groups } from './groups';
 import { ledger } from './ledger';
+import { officialAccount } from './official-account';
 import { sms } from './sms';
 
 /** Applied in order. A released migration never changes: add another. */
@@ -15,4 +16,5 @@ export const migrations: Record<string, string> = {
   '005-sms': sms,
   '006-back-office': backOffice,
   '007-groups': groups,
+  '008-official-account': officialAccount,
 };
