@@ -32,6 +32,17 @@ test("signs with the owner's signature, or the start of the shop's name", () => 
   );
 });
 
+test.each([
+  ['Sample Car Wash', 'Sample'],
+  ['Blue Sky Wash', 'Blue Sky'],
+  ['Wash & Shine', 'Wash'],
+  ['示例洗车 Express', '示例洗车'],
+  ['Café Crème', 'Café'],
+  ['Supercleaners', 'Supercle'],
+])('%s signs as %s, in whole words where it can', (shopName, signature) => {
+  expect(signatureOf({ signature: null, shopName })).toBe(signature);
+});
+
 test('is one whole segment with its amounts intact, whatever the names', () => {
   const name = fc.string({
     unit: fc.constantFrom(...'洗车A1 🚗𠮷【】'),

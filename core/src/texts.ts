@@ -36,9 +36,17 @@ const cut = (text: string, length: number) => text.slice(0, length).replace(/\p{
 const shorten = (text: string, length: number) =>
   text.length <= length ? text : `${cut(text, length - 1)}…`;
 
+/** Drops a Latin word that the cut would split, unless too little would be left to sign with. */
+function startOf(name: string): string {
+  const start = cut(name, MAX_SIGNATURE_LENGTH);
+  const splitsWord = /^[a-zÀ-ɏ\d]/iu.test(name.slice(start.length));
+  const whole = splitsWord ? start.replace(/[\s\p{P}]*[a-zÀ-ɏ\d]*$/iu, '') : start;
+  return (whole.length >= MIN_SIGNATURE_LENGTH ? whole : start).trim();
+}
+
 /** The owner's signature, or else the start of the shop's name. */
 export const signatureOf = ({ signature, shopName }: TextSender): string =>
-  cut(withoutBrackets(signature ?? shopName), MAX_SIGNATURE_LENGTH).trim() || '洗车会员';
+  startOf(withoutBrackets(signature ?? shopName)) || '洗车会员';
 
 function outcome(transaction: TextedTransaction): string {
   const { amountFen, usesDelta, usesAfter, balanceAfterFen, bonusAfterFen } = transaction;

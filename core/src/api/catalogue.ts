@@ -81,6 +81,13 @@ const productFields = z.object({
   active: z.boolean(),
 });
 
+/** Reported along with other fields' problems. By default a refinement waits until they are mended. */
+const requiredAt = (field: string) => ({
+  path: [field],
+  when: ({ value }: { value: unknown }) => value instanceof Object,
+  ...problem('required'),
+});
+
 /** A whole product. An edit is checked against this after it is laid over the stored one. */
 export const productTerms = productFields
   .extend({
@@ -91,11 +98,8 @@ export const productTerms = productFields
     selfBuy: z.boolean().default(false),
     active: z.boolean().default(true),
   })
-  .refine((p) => p.type !== 'count' || p.uses !== null, { path: ['uses'], ...problem('required') })
-  .refine((p) => p.type !== 'count' || p.serviceId !== null, {
-    path: ['serviceId'],
-    ...problem('required'),
-  })
+  .refine((p) => p.type !== 'count' || p.uses !== null, requiredAt('uses'))
+  .refine((p) => p.type !== 'count' || p.serviceId !== null, requiredAt('serviceId'))
   .refine((p) => p.type === 'count' || p.uses === null, {
     path: ['uses'],
     ...problem('not_applicable'),
