@@ -1,6 +1,7 @@
 import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { addDays, shopDay } from '@carwash/core/shop-time';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { spawnServer } from '../../test/process';
 import { caller } from '../../test/shop';
@@ -31,6 +32,14 @@ it('serves a sample shop, shows its texts, and keeps to throwaway data', async (
   expect(new Set(items.map(({ kind }: { kind: string }) => kind))).toEqual(
     new Set(['issue', 'redeem', 'topup', 'refund', 'cash_wash']),
   );
+  const today = shopDay(new Date());
+  const { days, expenseFen } = await call(
+    'GET',
+    `/analytics/income?from=${addDays(today, -30)}&to=${today}`,
+  );
+  expect(days.filter(({ incomeFen }) => incomeFen > 0).length).toBeGreaterThan(27);
+  expect(expenseFen).toBeGreaterThan(0);
+  expect((await call('GET', '/printers')).items).toHaveLength(1);
   await vi.waitFor(
     () => expect(demo.output().match(/\[demonstration, not sent].*【示例洗车】/g)).toHaveLength(4),
     { timeout: 10_000 },
