@@ -92,7 +92,7 @@ test('acceptance 5: the last use of a count card, two taps from the Vehicle scre
   await bar(page, 'Redeem').click();
 
   await expect(heading(page, 'Card charged')).toBeVisible();
-  await expect(page.getByText('SMS balance is too low')).toBeVisible();
+  await expect(page.getByText('SMS balance was too low')).toBeVisible();
   await expectAccessible(page);
   await screenshot(page, 'done');
   expect(await counter.card(cardId)).toMatchObject({ usesLeft: 0, status: 'used_up' });

@@ -86,9 +86,9 @@ export function receiptOf(entry: Transaction, shopName: string, copy: boolean): 
   return {
     heading: [
       shopName,
-      `${titles[entry.kind]}${entry.reversesId ? '冲正' : ''}小票`,
+      `${titles[entry.kind]}${entry.reversesId ? '撤销' : ''}小票`,
       ...(copy ? ['（补打）'] : []),
-      ...(entry.reversedById ? ['（此单已冲正）'] : []),
+      ...(entry.reversedById ? ['（此单已撤销）'] : []),
     ],
     lines: lines.filter((line): line is ReceiptLine => !!line[1]),
   };

@@ -11,10 +11,11 @@ import { goBack } from '@/services/navigation';
 import { colors, sizes, space } from '@/theme';
 import { Empty } from './Empty';
 import { FlowHeader, TabHeader } from './frame/Headers';
+import type { AtStake } from './frame/Leaving';
 
 const FLOATING_BUTTON_ROOM = 72;
 
-interface Props {
+interface Props extends AtStake {
   /** Without one there is no header. */
   title?: string;
   /** A large title and no back button. */
@@ -28,8 +29,6 @@ interface Props {
   /** Where Back leads when there is no history. */
   backTo?: Href;
   onBack?: () => void;
-  /** Holds typed text, so Back asks first. */
-  dirty?: boolean;
   /** False when the contents scroll by themselves, as a `List` does. */
   scroll?: boolean;
   onRefresh?: () => unknown;
@@ -78,7 +77,7 @@ function Body({ scroll = true, onRefresh, footer, floating, children }: Props) {
 }
 
 export function Screen(props: Props) {
-  const { title, tab, eyebrow, action, needs, backTo, onBack, dirty } = props;
+  const { title, tab, eyebrow, action, needs, backTo, onBack, dirty, unsettled } = props;
   const { t } = useTranslation();
   const may = useMay();
   const { top } = useSafeAreaInsets();
@@ -91,7 +90,11 @@ export function Screen(props: Props) {
           (tab ? (
             <TabHeader {...header} eyebrow={eyebrow} />
           ) : (
-            <FlowHeader {...header} dirty={dirty} onBack={onBack ?? (() => goBack(backTo))} />
+            <FlowHeader
+              {...header}
+              {...{ dirty, unsettled }}
+              onBack={onBack ?? (() => goBack(backTo))}
+            />
           ))}
         {allowed ? (
           <Body {...props} />

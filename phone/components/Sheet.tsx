@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
@@ -13,31 +13,28 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, sizes, space, surfaces } from '@/theme';
 import { Surface } from '@/theme/surface';
-import { DiscardAnswers } from './frame/DiscardAnswers';
+import { useLeaving, type AtStake } from './frame/Leaving';
 import { Toasts } from './frame/Toasts';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export interface SheetProps {
+export interface SheetProps extends AtStake {
   title: string;
   onClose: () => void;
-  /** Holds typed text, so closing asks first. */
-  dirty?: boolean;
   /** Stays in view under the scrolling part. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
 /** The black bottom sheet. It is open for as long as it is rendered. */
-export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, children, ...atStake }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
+  const { question, request } = useLeaving(atStake, onClose);
 
   function requestClose() {
     Keyboard.dismiss();
-    if (dirty) setAsking(!asking);
-    else onClose();
+    request();
   }
 
   return (
@@ -61,24 +58,18 @@ export function Sheet({ title, onClose, dirty, footer, children }: SheetProps) {
             <View style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, space.gutter) }]}>
               <View style={styles.header}>
                 <Text role="heading" variant="total" style={styles.fill}>
-                  {asking ? t('common.discard.title') : title}
+                  {question?.title ?? title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               </View>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
-                style={[styles.scroll, (asking || !children) && styles.hidden]}
+                style={[styles.scroll, (!!question || !children) && styles.hidden]}
                 contentContainerStyle={styles.content}
               >
                 {children}
               </ScrollView>
-              <View style={styles.footer}>
-                {asking ? (
-                  <DiscardAnswers onKeep={() => setAsking(false)} onDiscard={onClose} />
-                ) : (
-                  footer
-                )}
-              </View>
+              <View style={styles.footer}>{question?.answers ?? footer}</View>
             </View>
           </Surface>
         </KeyboardAvoidingView>

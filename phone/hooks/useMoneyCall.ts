@@ -18,6 +18,8 @@ export interface MoneyCall<Result = unknown> {
   busy: boolean;
   /** Money has moved or may have, so the request must not change. */
   locked: boolean;
+  /** Money may have moved and only this key can tell. Pass it to the `Screen` or `Sheet`. */
+  unsettled: boolean;
   run: (send: SendMoney<Result>) => Promise<void>;
   chargeAgain: () => Promise<void>;
   checkAgain: () => Promise<void>;
@@ -71,6 +73,7 @@ export function useMoneyCall<Result>(onSettled: (result: Result) => void): Money
     failure: state.failure ?? null,
     busy: locked && state.phase !== 'unknown',
     locked,
+    unsettled: locked && state.phase !== 'settled',
     run: (send) => start(send, false),
     chargeAgain: () => start(last.current?.send, true),
     async checkAgain() {

@@ -23,6 +23,12 @@ export const en = {
   ownerOnly: 'Only the owner can open this.',
   noSuchPage: 'There is no such page',
   discard: { title: 'Discard what you typed?', yes: 'Discard', no: 'Keep editing' },
+  abandon: {
+    title: 'Leave without the result?',
+    why: 'It may have gone through. If you leave, look at the member’s statement before you try again or take payment another way.',
+    yes: 'Leave anyway',
+    no: 'Stay',
+  },
   cardTypes: { stored: 'Stored value', storedBonus: 'Stored + bonus', count: 'Count card' },
   regions: { mainland: 'Mainland', HK: 'Hong Kong', MO: 'Macau', TW: 'Taiwan' },
   time: {
@@ -57,6 +63,12 @@ export const zh: typeof en = {
   ownerOnly: '只有店主可以打开此页面。',
   noSuchPage: '页面不存在',
   discard: { title: '放弃已填写的内容？', yes: '放弃', no: '继续编辑' },
+  abandon: {
+    title: '结果未确认，仍要离开？',
+    why: '这笔操作可能已经成功。离开后请先查看该会员的流水，再重试或改用其他方式收款。',
+    yes: '仍要离开',
+    no: '留在本页',
+  },
   cardTypes: { stored: '储值卡', storedBonus: '充值赠送卡', count: '次卡' },
   regions: { mainland: '内地', HK: '香港', MO: '澳门', TW: '台湾' },
   time: {

@@ -59,6 +59,8 @@ export const en = {
   forfeited: 'Bonus forfeited',
   reason: 'Reason',
   refundIsFinal: 'A refund closes the card for good.',
+  finalRefunded: 'The card was refunded, so this cannot be reversed.',
+  finalSpent: 'Some of this top-up has been spent, so it cannot be reversed.',
   done: {
     issue: 'Card issued',
     redeem: 'Card charged',
@@ -80,16 +82,6 @@ export const en = {
     sent: 'Text sent',
     skipped: 'Text skipped',
     failed: 'The text failed',
-  },
-  textWhy: {
-    no_phone: 'This customer has no phone number.',
-    not_mobile: 'The number is not a mainland mobile.',
-    low_balance: 'The shop’s SMS balance is too low. The owner can top it up.',
-    no_gateway: 'This server has no SMS gateway set up.',
-    no_answer: 'The SMS gateway did not answer.',
-    refused: 'The SMS gateway refused it.',
-    unreachable: 'The SMS gateway could not be reached.',
-    undelivered: 'The carrier could not deliver it.',
   },
 };
 
@@ -121,7 +113,7 @@ export const zh: typeof en = {
   shortBy: '还差 {{amount}}',
   only: '仅限{{service}}',
   useCard: '改用{{name}}',
-  payCash: '现金洗车',
+  payCash: '现付洗车',
   noServices: '还没有服务',
   noProducts: '还没有在售的卡种',
   noTopUps: '没有可为此卡充值的卡种',
@@ -154,6 +146,8 @@ export const zh: typeof en = {
   forfeited: '作废的赠送金额',
   reason: '退卡原因',
   refundIsFinal: '退卡后此卡永久作废，不能恢复。',
+  finalRefunded: '此卡已退卡，这笔记录不能撤销。',
+  finalSpent: '这笔充值已被使用，不能撤销。',
   done: {
     issue: '办卡成功',
     redeem: '扣卡成功',
@@ -175,15 +169,5 @@ export const zh: typeof en = {
     sent: '短信已发送',
     skipped: '短信未发送',
     failed: '短信发送失败',
-  },
-  textWhy: {
-    no_phone: '该客户未留手机号。',
-    not_mobile: '该号码不是内地手机号。',
-    low_balance: '门店短信余额不足，请店主充值。',
-    no_gateway: '服务器未配置短信通道。',
-    no_answer: '短信通道没有响应。',
-    refused: '短信通道拒绝发送。',
-    unreachable: '连不上短信通道。',
-    undelivered: '运营商未能送达。',
   },
 };

@@ -117,7 +117,7 @@ export const zh: typeof en = {
     printers: '打印机',
     printersDetail: '小票和纸宽',
     inbox: '消息',
-    inboxDetail: '退款、冲正等通知',
+    inboxDetail: '退款、撤销等通知',
     account: '账号',
     language: '语言',
     followPhone: '跟随系统',

@@ -21,11 +21,10 @@ export const zh: typeof en = {
   none: '暂无消息',
   kinds: {
     refund: '{{staff}} 退款 {{amount}}：{{subject}}',
-    reversal: '{{staff}} 冲正 {{amount}}：{{subject}}',
-    reversal_free: '{{staff}} 冲正了一次洗车：{{subject}}',
+    reversal: '{{staff}} 撤销 {{amount}}：{{subject}}',
+    reversal_free: '{{staff}} 撤销了一次洗车：{{subject}}',
     phone_changed: '{{staff}} 修改了手机号：{{subject}}',
     sms_low: '短信即将用完',
-    daily_report:
-      '{{date}} 日报：营业额 {{revenue}}，洗车 {{washes}} 次，新增会员 {{newMembers}} 位',
+    daily_report: '{{date}} 日报：营收 {{revenue}}，洗车 {{washes}} 次，新增会员 {{newMembers}} 位',
   },
 };

@@ -37,9 +37,9 @@ export async function newAccount(url: string, name: string) {
 }
 
 /** A new shop, acting as its owner. */
-export async function newShop(url: string) {
+export async function newShop(url: string, name = 'Sample Car Wash') {
   const owner = await newAccount(url, 'Owner');
-  const { id } = await owner.call('POST', '/shops', { name: 'Sample Car Wash', city: 'Shenzhen' });
+  const { id } = await owner.call('POST', '/shops', { name, city: 'Shenzhen' });
 
   async function hire(permissions: string[], name = 'Washer') {
     const account = await newAccount(url, name);

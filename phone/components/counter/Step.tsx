@@ -63,7 +63,7 @@ export function Step({ call, bar, outlook, children, ...screen }: StepProps) {
     </Column>
   );
   return (
-    <Screen {...screen} footer={footer}>
+    <Screen {...screen} footer={footer} unsettled={call.unsettled}>
       <Column gap="lg" style={{ pointerEvents: call.locked ? 'none' : 'auto' }}>
         {children}
       </Column>

@@ -1,12 +1,11 @@
-import { useFocusEffect, useNavigation } from 'expo-router';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import { sizes, space } from '@/theme';
-import { DiscardAnswers } from './DiscardAnswers';
+import { useLeaving, type AtStake } from './Leaving';
 
 interface Props {
   title: string;
@@ -31,52 +30,18 @@ export function TabHeader({ title, eyebrow, action }: Props & { eyebrow?: string
   );
 }
 
-export function FlowHeader(props: Props & { dirty?: boolean; onBack: () => void }) {
-  const { title, action, dirty, onBack } = props;
+export function FlowHeader(props: Props & AtStake & { onBack: () => void }) {
+  const { title, action, onBack } = props;
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const [asking, setAsking] = useState(false);
-  const keep = () => setAsking(false);
-
-  // The swipe on iOS and the back key on Android must not drop typed text either.
-  useFocusEffect(
-    useCallback(() => {
-      if (!dirty || Platform.OS === 'web') return;
-      navigation.setOptions({ gestureEnabled: false });
-      const backKey = BackHandler.addEventListener('hardwareBackPress', () => {
-        setAsking(true);
-        return true;
-      });
-      return () => {
-        navigation.setOptions({ gestureEnabled: true });
-        backKey.remove();
-      };
-    }, [dirty, navigation]),
-  );
-
-  function discard() {
-    setAsking(false);
-    onBack();
-  }
-
+  const { question, request } = useLeaving(props, onBack);
   return (
     <View style={styles.flow}>
-      <IconButton
-        icon="chevron-back"
-        label={t('common.back')}
-        onPress={dirty ? () => setAsking(true) : onBack}
-      />
+      <IconButton icon="chevron-back" label={t('common.back')} onPress={request} />
       <Text role="heading" variant="header" center numberOfLines={2} style={styles.title}>
         {title}
       </Text>
       <View style={styles.action}>{action}</View>
-      {asking && (
-        <Sheet
-          title={t('common.discard.title')}
-          onClose={keep}
-          footer={<DiscardAnswers onKeep={keep} onDiscard={discard} />}
-        />
-      )}
+      {question && <Sheet title={question.title} onClose={request} footer={question.answers} />}
     </View>
   );
 }

@@ -2,7 +2,6 @@ import type { Transaction } from '@carwash/core/api/ledger';
 import { isReversibleKind } from '@carwash/core/charging';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
 import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { Reprint } from '@/components/printing/Reprint';
@@ -13,6 +12,7 @@ import { ValueRow } from '@/components/ValueRow';
 import { useMay } from '@/hooks/useMay';
 import { useShopTime } from '@/hooks/useShopTime';
 import { useTransactionQuery } from '@/store/api/ledger';
+import { ReverseOffer } from './ReverseOffer';
 import { ReverseSheet } from './ReverseSheet';
 import { entryAmount, entryTitle, leftAfter } from './words';
 
@@ -58,19 +58,19 @@ export function EntrySheet({ id, onOpen, onClose }: Props) {
 
   const entry = query.currentData;
   const linkedId = entry?.reversesId ?? entry?.reversedById;
-  const reverse = entry && may('refund') && !linkedId && isReversibleKind(entry.kind) && (
-    <Button
-      label={t('members.statement.reverse')}
-      variant="danger"
-      onPress={() => setReversing(entry)}
-    />
+  const footer = entry && (
+    <>
+      <Reprint key={entry.id} transaction={entry} />
+      {may('refund') && !linkedId && isReversibleKind(entry.kind) && (
+        <ReverseOffer entry={entry} onPress={() => setReversing(entry)} />
+      )}
+    </>
   );
   return (
-    <Sheet title={t('members.statement.entry')} onClose={onClose} footer={reverse}>
+    <Sheet title={t('members.statement.entry')} onClose={onClose} footer={footer}>
       <Loaded query={query} skeleton={[200]}>
         {(loaded) => <Facts entry={loaded} />}
       </Loaded>
-      {entry && <Reprint key={entry.id} transaction={entry} />}
       {!!linkedId && (
         <Row
           card

@@ -41,6 +41,7 @@ export function ReverseSheet({ entry, onClose }: { entry: Transaction; onClose: 
     <Sheet
       title={t('members.statement.reverse')}
       dirty={form.dirty}
+      unsettled={call.unsettled}
       footer={footer}
       onClose={onClose}
     >
