@@ -51,14 +51,20 @@ function namingStatements(pool: pg.Pool, names: ReadonlyMap<string, string>): Po
   };
 }
 
+const singleConnections = new WeakSet<Db>();
+export const hasOneConnection = (db: Db): boolean => singleConnections.has(db);
+
 /** A guest shares another process's session, where the statements' names are already taken. */
-export const createDb = (pool: pg.Pool, { guest = false } = {}): Db =>
-  new Kysely<Tables>({
+export function createDb(pool: pg.Pool, { guest = false } = {}): Db {
+  const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: namingStatements(pool, guest ? new Map() : statementNames),
     }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
+  if (pool.options.max === 1) singleConnections.add(db);
+  return db;
+}
 
 /** Runs `work` on one consistent, read-only view, for as long as it takes. */
 export const readConsistently = <T>(db: Db, work: (view: Db) => Promise<T>): Promise<T> =>

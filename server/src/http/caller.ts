@@ -4,8 +4,8 @@ import { currentPlan, type Plan } from '@carwash/core/plan';
 import { Refusal } from '@carwash/core/refusals';
 import { DAY_MS, MINUTE_MS } from '@carwash/core/shop-time';
 import { now } from '../clock';
-import { batched } from '../database/batched';
-import { prepared, type Db } from '../database/db';
+import { batched, batchStatement } from '../database/batched';
+import type { Db } from '../database/db';
 
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
 
@@ -34,7 +34,7 @@ export interface Member extends Account {
 export const hashToken = (token: string): string =>
   createHash('sha256').update(token).digest('base64url');
 
-const readSessions = prepared<Account & { lastUsedAt: string }>(
+const readSessions = batchStatement<Account & { lastUsedAt: string }>(
   'sessions',
   `select s.token_hash, s.last_used_at, m.staff, m.shop,
      (select json_build_object('id', id, 'email', email, 'name', name)
@@ -47,13 +47,14 @@ const readSessions = prepared<Account & { lastUsedAt: string }>(
        (select json_build_object('id', id, 'name', name, 'plan', plan, 'trialEndsAt', trial_ends_at)
         from shops where id = staff.shop_id) as shop
      from staff where user_id = s.user_id order by active desc, joined_at desc limit 1
-   ) m on true`,
+   ) m on true
+   limit $2`,
 );
 
 /** Resolves a bearer header afresh on every call, so a change of permissions applies at once. */
 export function createAuthenticator(db: Db) {
-  const findSession = batched(async (hashes: readonly string[]) => {
-    const sessions = await readSessions(db, [JSON.stringify(hashes)]);
+  const findSession = batched(db, async (hashes: readonly string[]) => {
+    const sessions = await readSessions(db, hashes);
     return hashes.map((hash) => sessions.find((session) => session.tokenHash === hash));
   });
 

@@ -1,6 +1,6 @@
 import type { Product, Service } from '@carwash/core/api/catalogue';
-import { batched } from '../database/batched';
-import { prepared, type Db } from '../database/db';
+import { batched, batchStatement } from '../database/batched';
+import type { Db } from '../database/db';
 import { fromColumns, toColumns } from '../database/json-rows';
 import type { CardRow, TransactionRow } from './tables';
 
@@ -44,7 +44,7 @@ export const STANDS = `t.reverses_id is null
   and (select id from transactions where reverses_id = t.id) is null`;
 
 // Each `limit 1` keeps its lookup an index probe, whatever size the planner guesses for the batch.
-const read = prepared<Record<keyof Facts, object | null>>(
+const read = batchStatement<Record<keyof Facts, object | null>>(
   'money-facts',
   `select card.row as card,
      (select to_json(t) from transactions t
@@ -81,12 +81,12 @@ const read = prepared<Record<keyof Facts, object | null>>(
      from vehicles where id = q.vehicle_id and not removed limit 1
    ) vehicle on vehicle.shop_id = q.shop_id
    cross join lateral (select coalesce(card.customer_id, q.customer_id, vehicle.customer_id) as id) payer
-   order by q.ordinality`,
+   order by q.ordinality limit $2`,
 );
 
 export const createFactsReader = (db: Db) =>
-  batched(async (questions: readonly Question[]): Promise<Facts[]> => {
-    const rows = await read(db, [JSON.stringify(questions.map(toColumns))]);
+  batched(db, async (questions: readonly Question[]): Promise<Facts[]> => {
+    const rows = await read(db, questions.map(toColumns));
     return rows.map((row) => ({
       earlier: fromColumns(row.earlier),
       customer: fromColumns(row.customer),

@@ -1,5 +1,5 @@
-import { batched } from '../database/batched';
-import { prepared, type Db } from '../database/db';
+import { batched, batchStatement } from '../database/batched';
+import type { Db } from '../database/db';
 import { isDatabaseUnavailable } from '../database/errors';
 import { toColumns } from '../database/json-rows';
 import { queueTexts, type UsageNotice } from '../sms/queue';
@@ -16,7 +16,7 @@ export interface Posting {
   notice: UsageNotice | null;
 }
 
-const write = prepared<{ id: string }>(
+const write = batchStatement<{ id: string }>(
   'money-post',
   `with posting as materialized (
      select p.* from json_to_recordset($1) as p (customer_id uuid, version integer,
@@ -24,6 +24,7 @@ const write = prepared<{ id: string }>(
      cross join lateral (
        select from customers where id = p.customer_id and version = p.version for no key update
      ) as unchanged
+     limit $2
    ),
    visited as (
      update customers set version = version + 1,
@@ -57,12 +58,12 @@ export async function post(db: Db, postings: readonly Posting[]): Promise<boolea
       entry: toColumns(entry),
       notice: notice && toColumns(notice),
     }));
-  const written = new Set((await write(db, [JSON.stringify(rows)])).map(({ id }) => id));
+  const written = new Set((await write(db, rows)).map(({ id }) => id));
   return postings.map(({ entry }) => written.has(entry.id));
 }
 
 export const createPoster = (db: Db) =>
-  batched(async (postings: readonly Posting[]) => {
+  batched(db, async (postings: readonly Posting[]) => {
     try {
       return await post(db, postings);
     } catch (error) {
