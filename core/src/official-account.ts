@@ -20,6 +20,7 @@ export const MENU_LIMITS = {
 /** A reply holds 2,048 bytes, and a link code's outcome may share it. */
 export const MAX_WELCOME_BYTES = 1800;
 export const MAX_BANNER_BYTES = 10 * 1024 * 1024;
+export const BANNER_LONG_SIDE = 1080;
 
 export const REMINDER_CLOCK = '09:00';
 export const FINAL_REMINDER_DAYS = 7;

@@ -33,7 +33,7 @@ const withoutBrackets = (name: string) => name.replace(/[【】]/g, '').trim();
 /** Never ends in half a surrogate pair. */
 const cut = (text: string, length: number) => text.slice(0, length).replace(/\p{Cs}$/u, '');
 
-const shorten = (text: string, length: number) =>
+export const shorten = (text: string, length: number): string =>
   text.length <= length ? text : `${cut(text, length - 1)}…`;
 
 /** Drops a Latin word that the cut would split, unless too little would be left to sign with. */

@@ -1,4 +1,5 @@
 import type { EventEmitter } from 'node:events';
+import type { Channel } from '@carwash/core/api/messages';
 import type { Logger } from 'pino';
 import type { Db } from './database/db';
 import type { Settings } from './settings';
@@ -13,5 +14,5 @@ export interface Context {
   /** Where callbacks and links point, with no trailing slash. */
   publicUrl(): string;
   /** Hints within this process only. Workers also poll, for other processes' work. */
-  signals: EventEmitter<{ queued: [] }>;
+  signals: EventEmitter<Record<`queued:${Channel}`, []>>;
 }

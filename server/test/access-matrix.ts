@@ -196,6 +196,9 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'DELETE /customers/:id/link': rule(['customers'], the('customer')),
   'GET /public/shops/:shopId/wechat': rule('anyone', undefined, { answers: 400 }),
   'POST /public/shops/:shopId/wechat': rule('anyone', undefined, { answers: 400 }),
+  'PUT /official-account/banner': rule(['settings'], undefined, { answers: 400 }),
+  'DELETE /official-account/banner': rule(['settings']),
+  'GET /public/shops/:shopId/banner': rule('anyone', undefined, { answers: 400 }),
   'GET /MP_verify_:name.txt': rule('anyone', undefined, { answers: 404 }),
 
   'POST /messaging/topup': rule(OWNER, sending({ code: 'unknown' }), { answers: 409 }),

@@ -44,9 +44,10 @@ export const templatesSchema = z.object({
 });
 export type Templates = z.output<typeof templatesSchema>;
 
-const webAddress = withinBytes(line(4000), MENU_LIMITS.urlBytes)
-  .overwrite((url) => (url === '' || url.includes('://') ? url : `https://${url}`))
-  .regex(/^https?:\/\/[^\s/?#]+\.[^\s/?#]+([/?#]\S*)?$/i, { error: 'bad_url' });
+const webAddress = withinBytes(
+  line(4000).overwrite((url) => (url === '' || url.includes('://') ? url : `https://${url}`)),
+  MENU_LIMITS.urlBytes,
+).regex(/^https?:\/\/[^\s/?#]+\.[^\s/?#]+([/?#]\S*)?$/i, { error: 'bad_url' });
 
 function buttonsNamedIn(nameBytes: number) {
   const name = withinBytes(line(200).min(1), nameBytes);
@@ -154,9 +155,10 @@ export const publishMenu = route({
 export const setBanner = route({
   method: 'PUT',
   path: '/official-account/banner',
-  summary: "Replace the banner of the customers' page with the picture in the field `image`",
+  summary: "Replace the banner of the customers' page with a JPEG, PNG or WebP picture",
   access: 'settings',
   consumes: 'multipart/form-data',
+  upload: 'photo',
   answer: officialAccountSchema,
 });
 

@@ -1,4 +1,5 @@
 import { editDailyReport, getDailyReport } from '@carwash/core/api/analytics';
+import { reportWords } from '@carwash/core/notices';
 import { addDays, shopClock, shopDay, shopInstant, type Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import { now } from '../clock';
@@ -7,6 +8,7 @@ import type { Db } from '../database/db';
 import type { Api } from '../http/api';
 import { notifyOwner } from '../inbox/notify';
 import { sumTakings, takingsByStaff } from '../ledger/takings';
+import { queueNotice } from '../official-account/queue';
 
 const SHOPS_PER_QUERY = 100;
 
@@ -26,17 +28,21 @@ const report = (db: Db, shopId: string, date: Day, clock: string) =>
       .set({ lastReportedDay: date })
       .where('id', '=', shopId)
       .where(awaiting(date, clock))
-      .returning('id')
+      .returning('name')
       .executeTakeFirst();
     if (!claimed) return;
     const { incomeFen, washes } = sumTakings(await takingsByStaff(trx, shopId, date));
     const newMembers = await newMembersOn(trx, shopId, date);
-    await notifyOwner(trx, shopId, 'daily_report', {
-      date,
-      revenueFen: incomeFen,
-      washes,
-      newMembers,
-    });
+    const figures = { date, revenueFen: incomeFen, washes, newMembers };
+    await notifyOwner(trx, shopId, 'daily_report', figures);
+    const ownerLinked = await trx
+      .selectFrom('officialAccounts')
+      .select('shopId')
+      .where('shopId', '=', shopId)
+      .where('ownerOpenId', 'is not', null)
+      .executeTakeFirst();
+    if (!ownerLinked) return;
+    await queueNotice(trx, { shopId, customerId: null }, reportWords(claimed.name, figures));
   });
 
 /** Sends yesterday's figures to each owner whose report time has passed today. */

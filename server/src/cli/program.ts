@@ -16,7 +16,7 @@ export function createProgram(): Command {
     .action(() => serve(process.env));
   program
     .command('demo')
-    .description('serve a sample shop on throwaway data, with a stand-in SMS gateway')
+    .description('serve a sample shop on throwaway data, with stand-ins for SMS and WeChat')
     .action(demo);
   program
     .command('audit')

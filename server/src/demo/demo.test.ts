@@ -47,6 +47,8 @@ it('serves a sample shop, shows its texts, and keeps to throwaway data', async (
   const toppedUp = await call('POST', '/messaging/topup', { code: printed('top-up code') });
   expect(toppedUp.smsBalanceFen).toBe(1980);
 
+  expect(await call('GET', '/official-account')).toMatchObject({ linkedMembers: 1 });
+
   expect(kept()).toEqual([expect.stringContaining('carwash-demo-')]);
   expect((await demo.stop()).code).toBe(0);
   expect(kept()).toEqual([]);

@@ -28,6 +28,8 @@ export interface Facts {
   customer: {
     id: string;
     phone: string | null;
+    /** To the shop's official account. */
+    linked: boolean;
     lastVisitAt: string | null;
     version: number;
   } | null;
@@ -49,7 +51,8 @@ const read = batchStatement<Record<keyof Facts, object | null>>(
   `select card.row as card,
      (select to_json(t) from transactions t
       where staff_id = q.staff_id and request_key = q.request_key) as earlier,
-     (select json_build_object('id', id, 'phone', phone, 'last_visit_at', last_visit_at, 'version', version)
+     (select json_build_object('id', id, 'phone', phone, 'last_visit_at', last_visit_at, 'version', version,
+        'linked', oa_open_id is not null)
       from customers where id = payer.id and shop_id is not distinct from q.shop_id) as customer,
      vehicle.row as vehicle,
      (select to_json(s) from services s

@@ -1,9 +1,11 @@
 import type { CardState } from '@carwash/core/cards';
 import type { Outcome, TransactionKind } from '@carwash/core/charging';
+import { usageWords } from '@carwash/core/notices';
 import { shopDay, type Day } from '@carwash/core/shop-time';
 import type { Db } from '../database/db';
 import type { Member } from '../http/caller';
 import { newId } from '../ids';
+import { accountNotice } from '../official-account/queue';
 import { usageNotice } from '../sms/queue';
 import { toTransaction } from './answers';
 import type { Facts, Named } from './facts';
@@ -88,6 +90,14 @@ export function toPosting(
             customer.phone,
             toTransaction(entry),
             entry.createdAt,
+          )
+        : null,
+    // A template cannot say that a charge was undone, so a reversal would read as a second one.
+    accountNotice:
+      kind === 'redeem' && customer.linked && !entry.reversesId
+        ? accountNotice(
+            { shopId: shop.id, customerId: customer.id, transactionId: entry.id },
+            usageWords(shop.name, toTransaction(entry)),
           )
         : null,
   };

@@ -2,6 +2,7 @@ import { batched, batchStatement } from '../database/batched';
 import type { Db } from '../database/db';
 import { isDatabaseUnavailable } from '../database/errors';
 import { toColumns } from '../database/json-rows';
+import { queueNotices, type AccountNotice } from '../official-account/queue';
 import { queueTexts, type UsageNotice } from '../sms/queue';
 import type { CardRow, TransactionRow } from './tables';
 
@@ -14,13 +15,15 @@ export interface Posting {
   card: CardRow | null;
   entry: TransactionRow;
   notice: UsageNotice | null;
+  accountNotice: AccountNotice | null;
 }
 
 const write = batchStatement<{ id: string }>(
   'money-post',
   `with posting as materialized (
      select p.* from json_to_recordset($1) as p (customer_id uuid, version integer,
-       last_visit_at timestamptz, card cards, entry transactions, notice messages)
+       last_visit_at timestamptz, card cards, entry transactions, notice messages,
+       account_notice messages)
      cross join lateral (
        select from customers where id = p.customer_id and version = p.version for no key update
      ) as unchanged
@@ -37,6 +40,7 @@ const write = batchStatement<{ id: string }>(
        bonus_balance_fen = excluded.bonus_balance_fen, uses_left = excluded.uses_left,
        expires_at = excluded.expires_at, status = excluded.status
    ),
+   account_notices as (${queueNotices('posting')}),
    ${queueTexts('posting')}
    insert into transactions overriding user value select (entry).* from posting returning id`,
 );
@@ -50,13 +54,14 @@ export async function post(db: Db, postings: readonly Posting[]): Promise<boolea
   // Every process locks customers in one order, so batches cannot deadlock.
   const rows = [...firstPerCustomer.values()]
     .sort((a, b) => (a.customerId < b.customerId ? -1 : 1))
-    .map(({ customerId, version, lastVisitAt, card, entry, notice }) => ({
+    .map(({ customerId, version, lastVisitAt, card, entry, notice, accountNotice }) => ({
       customer_id: customerId,
       version,
       last_visit_at: lastVisitAt,
       card: card && toColumns(card),
       entry: toColumns(entry),
       notice: notice && toColumns(notice),
+      account_notice: accountNotice && toColumns(accountNotice),
     }));
   const written = new Set((await write(db, rows)).map(({ id }) => id));
   return postings.map(({ entry }) => written.has(entry.id));

@@ -77,7 +77,8 @@ export function createSettler({ db, signals }: Context) {
           { caller, requestKey, requestHash, at },
         );
         if (!(await write(posting, decision))) continue;
-        if (posting.notice?.reason === null) signals.emit('queued');
+        if (posting.notice?.reason === null) signals.emit('queued:sms');
+        if (posting.accountNotice) signals.emit('queued:oa');
         return toSettlement(posting.entry, posting.card);
       } catch (error) {
         if (violates(error, 'transactions_key')) continue;

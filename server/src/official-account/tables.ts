@@ -1,4 +1,5 @@
 import type { MenuButton, Templates } from '@carwash/core/api/official-account';
+import type { DueItem } from '@carwash/core/notices';
 import type { ColumnType, Generated } from 'kysely';
 import type { Instant, Json } from '../database/db';
 
@@ -25,8 +26,10 @@ export interface OfficialAccountTables {
   oaUndelivered: { shopId: string; remoteId: string; reportedAt: Instant };
   oaReminders: {
     vehicleId: string;
-    item: 'insurance' | 'inspection';
+    item: DueItem;
     due: string;
     stage: 'lead' | 'week';
+    /** When it was queued. */
+    day: string;
   };
 }

@@ -2,6 +2,7 @@ import type { Subject } from '../subject';
 import { repeat } from '../worker';
 import { auditSmsBalances } from './audit';
 import { codeCommands } from './commands';
+import { textCourier } from './courier';
 import { kannel } from './kannel';
 import { noticeLowBalances } from './low-balance';
 import { failAbandoned } from './outbox';
@@ -18,8 +19,9 @@ export const sms: Subject = {
   },
   workers(context) {
     const { db, log, settings } = context;
+    const gateway = settings.SMS_GATEWAY_URL ? kannel(settings.SMS_GATEWAY_URL) : null;
     return [
-      startSender(context, settings.SMS_GATEWAY_URL ? kannel(settings.SMS_GATEWAY_URL) : null),
+      startSender(context, 'sms', textCourier(context, gateway)),
       repeat('SMS upkeep', UPKEEP_MS, log, async () => {
         await failAbandoned(db, ABANDONED_AFTER_MS);
         await noticeLowBalances(db);

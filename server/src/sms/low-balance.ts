@@ -16,7 +16,7 @@ export const noticeLowBalances = (db: Db): Promise<void> =>
         where not low_noticed and balance_fen < ${LOW_SMS_BALANCE_FEN}
           and balance_fen + (
             select coalesce(sum(cost_fen), 0) from messages
-            where shop_id = account.shop_id and status = 'queued'
+            where channel = 'sms' and shop_id = account.shop_id and status = 'queued'
           ) < ${LOW_SMS_BALANCE_FEN}
         limit 100 for no key update skip locked
       )

@@ -10,9 +10,9 @@ export const messageLog = (db: Db, shopId: string) =>
     .selectFrom('messages')
     .selectAll()
     .select([
-      sql<string | null>`(select plate from transactions where id = messages.transaction_id)`.as(
-        'plate',
-      ),
+      sql<string | null>`coalesce(
+        (select plate from transactions where id = messages.transaction_id), facts ->> 'plate'
+      )`.as('plate'),
       sql<boolean>`channel = 'sms' and template = 'usage' and status in ('skipped', 'failed')
         and not exists (select from transactions where reverses_id = messages.transaction_id)
         and not exists (

@@ -60,7 +60,7 @@ export function messagingRoutes(api: Api, { db, signals }: Context): void {
   api.on(resendText, async ({ caller, body }) => {
     await countAttempt(db, `sms-resend:${caller.shop.id}`, RESENDS);
     const attempt = await resend(db, caller.shop, body.transactionId);
-    signals.emit('queued');
+    signals.emit('queued:sms');
     return shownTo(caller.staff, attempt);
   });
 }

@@ -1,13 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { TextReason } from '@carwash/core/api/messages';
+import type { Channel } from '@carwash/core/api/messages';
 import { now } from '../clock';
 import type { Context } from '../context';
 import { repeat, type Worker } from '../worker';
-import { ANSWER_TIMEOUT_MS, type Gateway } from './gateway';
-import { claimTexts, markFailed, markSent, type ClaimedText } from './outbox';
-import { reportUrl } from './reports';
+import { ANSWER_TIMEOUT_MS } from './gateway';
+import { claimMessages, markFailed, markSent, type Claimed, type Failure } from './outbox';
 
-/** Texts under way in one process. One shop's backlog cannot take every place. */
+/** Messages of one channel under way in one process. One shop's backlog cannot take every place. */
 export const SENDING_LIMITS = { inAll: 128, perShop: 32 };
 
 const POLL_MS = 500;
@@ -20,71 +19,80 @@ const RETRY_WINDOW_MS = 10_000;
 /** No live process holds a claim this long. */
 export const ABANDONED_AFTER_MS = RETRY_WINDOW_MS + ANSWER_TIMEOUT_MS + 5000;
 
-type Outcome = 'sent' | TextReason;
+export type Attempt =
+  | { sent: true; remoteId?: string }
+  | {
+      sent: false;
+      reason: Failure['reason'];
+      /** It certainly did not leave, and might yet. */
+      tryLater?: boolean;
+      /** For the operator's log. It names no recipient and no secret. */
+      detail?: string;
+    };
 
-async function deliver(
-  context: Context,
-  gateway: Gateway,
-  { id, recipient, body, createdAt }: ClaimedText,
-  stopping: AbortSignal,
-): Promise<Outcome> {
-  const text = { to: recipient, text: body, reportUrl: reportUrl(context, id) };
-  const lastTryAt = Date.parse(createdAt) + RETRY_WINDOW_MS;
-  let submission = await gateway.submit(text);
+/** Makes one attempt at a message of its channel, and never rejects. */
+export type Courier = (message: Claimed) => Promise<Attempt>;
+
+async function deliver(courier: Courier, message: Claimed, stopping: AbortSignal) {
+  const lastTryAt = Date.parse(message.createdAt) + RETRY_WINDOW_MS;
+  let attempt = await courier(message);
   for (const pauseMs of RETRY_PAUSES_MS) {
     const worthRetrying =
-      submission.result === 'try_later' && now().getTime() + pauseMs < lastTryAt;
+      !attempt.sent && attempt.tryLater && now().getTime() + pauseMs < lastTryAt;
     if (!worthRetrying || stopping.aborted) break;
     await sleep(pauseMs);
-    submission = await gateway.submit(text);
+    attempt = await courier(message);
   }
-  if (submission.result === 'accepted') return 'sent';
-  context.log.warn({ messageId: id, ...submission }, 'the SMS gateway did not take a text');
-  return submission.result === 'try_later' ? 'unreachable' : submission.result;
+  return attempt;
 }
 
-/** Empties the outbox into the gateway. No database connection is held while the gateway is asked. */
-export function startSender(context: Context, gateway: Gateway | null): Worker {
+/**
+ * Empties one channel of the outbox. Each channel has its own sender, so trouble in one holds up
+ * no other. No database connection is held while a courier waits.
+ */
+export function startSender(context: Context, channel: Channel, courier: Courier): Worker {
   const { db, log, signals } = context;
-  const underWay = new Map<ClaimedText, Promise<void>>();
-  const outcomes = new Map<string, Outcome>();
+  const underWay = new Map<Claimed, Promise<void>>();
+  const outcomes = new Map<string, Attempt>();
 
   /** An outcome is forgotten only once it is stored, so it outlasts a database outage. */
   async function record() {
-    const ended = [...outcomes];
-    const sent = ended.flatMap(([id, outcome]) => (outcome === 'sent' ? [id] : []));
-    const failures = ended.flatMap(([id, reason]) => (reason === 'sent' ? [] : [{ id, reason }]));
+    const ended = [...outcomes].map(([id, outcome]) => ({ id, ...outcome }));
+    const sent = ended.filter((each) => each.sent);
+    const failures = ended.filter((each) => !each.sent);
     await markSent(db, sent);
     await markFailed(db, failures);
-    for (const [id] of ended) outcomes.delete(id);
+    for (const { id } of ended) outcomes.delete(id);
   }
 
-  function start(text: ClaimedText, stopping: AbortSignal) {
-    const delivery = gateway
-      ? deliver(context, gateway, text, stopping)
-      : Promise.resolve<Outcome>('no_gateway');
-    const ended = delivery.then((outcome) => {
-      outcomes.set(text.id, outcome);
-      underWay.delete(text);
+  function start(message: Claimed, stopping: AbortSignal) {
+    const ended = deliver(courier, message, stopping).then((outcome) => {
+      if (!outcome.sent && outcome.detail) {
+        const { reason, detail } = outcome;
+        log.warn({ messageId: message.id, channel, reason, detail }, 'a message was not taken');
+      }
+      outcomes.set(message.id, outcome);
+      underWay.delete(message);
       rounds.wake();
     });
-    underWay.set(text, ended);
+    underWay.set(message, ended);
   }
 
-  const rounds = repeat('sending texts', POLL_MS, log, async (stopping) => {
+  const rounds = repeat(`sending by ${channel}`, POLL_MS, log, async (stopping) => {
     await record();
-    for (const text of await claimTexts(db, underWay.keys(), SENDING_LIMITS)) start(text, stopping);
+    const claimed = await claimMessages(db, channel, underWay.keys(), SENDING_LIMITS);
+    for (const message of claimed) start(message, stopping);
     await sleep(GATHER_MS);
   });
-  signals.on('queued', rounds.wake);
+  signals.on(`queued:${channel}`, rounds.wake);
 
   return {
     wake: rounds.wake,
     async stop() {
-      signals.off('queued', rounds.wake);
+      signals.off(`queued:${channel}`, rounds.wake);
       await rounds.stop();
       await Promise.all(underWay.values());
-      await record().catch((err: unknown) => log.error({ err }, 'recording texts failed'));
+      await record().catch((err: unknown) => log.error({ err }, 'recording messages failed'));
     },
   };
 }

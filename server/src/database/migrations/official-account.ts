@@ -43,7 +43,9 @@ create table oa_reminders (
   item text not null check (item in ('insurance', 'inspection')),
   due date not null,
   stage text not null check (stage in ('lead', 'week')),
-  primary key (vehicle_id, item, due, stage)
+  day date not null,
+  primary key (vehicle_id, item, due, stage),
+  unique (vehicle_id, item, day)
 );
 
 create index customers_open_id on customers (shop_id, oa_open_id) where oa_open_id is not null;

@@ -1,0 +1,89 @@
+import { reminderStage, reminderWords, type DueItem } from '@carwash/core/notices';
+import { FINAL_REMINDER_DAYS, REMINDER_CLOCK } from '@carwash/core/official-account';
+import { addDays, shopClock, shopDay, type Day } from '@carwash/core/shop-time';
+import { sql } from 'kysely';
+import { now } from '../clock';
+import type { Db } from '../database/db';
+import { queueNotice } from './queue';
+
+/** Shops that can send a reminder. The others keep their missed days for when they can. */
+const remindingShops = (db: Db, at: Date) =>
+  db
+    .selectFrom('officialAccounts')
+    .innerJoin('shops', 'shops.id', 'shopId')
+    .select(['shopId', 'name', 'reminderLeadDays', 'remindedThrough'])
+    .where(sql<boolean>`templates ? 'reminder'`)
+    .where(sql<boolean>`(plan = 'active' or plan = 'trial' and trial_ends_at > ${at})`);
+
+async function duesAhead(db: Db, shopId: string, from: Day, to: Day) {
+  const dueSoon = (item: DueItem) =>
+    db
+      .selectFrom('vehicles')
+      .innerJoin('customers', 'customers.id', 'customerId')
+      .select(['vehicles.id as vehicleId', 'customerId', 'plate', `${item}Due as due`])
+      .select(sql.lit(item).as('item'))
+      .where('vehicles.shopId', '=', shopId)
+      .where(sql<boolean>`not removed and oa_open_id is not null`)
+      .where((eb) => eb.between(`${item}Due`, from, to))
+      .$narrowType<{ due: Day }>();
+  return dueSoon('insurance').unionAll(dueSoon('inspection')).execute();
+}
+
+/** The record of a reminder and its notice commit together, so nothing repeats or loses one. */
+const remindShop = (db: Db, shopId: string, at: Date) =>
+  db.transaction().execute(async (trx) => {
+    const shop = await remindingShops(trx, at)
+      .where('shopId', '=', shopId)
+      .forNoKeyUpdate('officialAccounts')
+      .executeTakeFirst();
+    if (!shop) return [];
+    const { reminderLeadDays: leadDays, remindedThrough } = shop;
+    const today = shopDay(at);
+    const from = remindedThrough < today ? addDays(remindedThrough, 1) : today;
+    const horizon = addDays(today, Math.max(leadDays, FINAL_REMINDER_DAYS));
+    const queued: string[] = [];
+    for (const dueItem of await duesAhead(trx, shopId, today, horizon)) {
+      const { vehicleId, customerId, item, due } = dueItem;
+      const stage = reminderStage(due, leadDays, { from, today });
+      if (!stage) continue;
+      const isFirst = await trx
+        .insertInto('oaReminders')
+        .values({ vehicleId, item, due, stage, day: today })
+        .onConflict((conflict) => conflict.doNothing())
+        .returning('day')
+        .executeTakeFirst();
+      if (!isFirst) continue;
+      queued.push(
+        await queueNotice(trx, { shopId, customerId }, reminderWords(shop.name, dueItem)),
+      );
+    }
+    // A run before the hour leaves today open for the run at the hour.
+    const through = shopClock(at) < REMINDER_CLOCK ? addDays(today, -1) : today;
+    await trx
+      .updateTable('officialAccounts')
+      .set({ remindedThrough: through })
+      .where('shopId', '=', shopId)
+      .where('remindedThrough', '<', through)
+      .execute();
+    return queued;
+  });
+
+/** Queues today's reminders and those of missed days, whatever the hour. Gives the messages' ids. */
+export async function queueReminders(db: Db): Promise<string[]> {
+  const at = now();
+  const queued: string[] = [];
+  for (const { shopId } of await remindingShops(db, at).execute()) {
+    queued.push(...(await remindShop(db, shopId, at)));
+  }
+  return queued;
+}
+
+/** The scheduled run: once a day for each shop, when its hour has come. */
+export async function queueRemindersIfDue(db: Db, stopping?: AbortSignal): Promise<void> {
+  const at = now();
+  if (shopClock(at) < REMINDER_CLOCK) return;
+  const waiting = remindingShops(db, at).where('remindedThrough', '<', shopDay(at));
+  for (const { shopId } of await waiting.execute()) {
+    if (!stopping?.aborted) await remindShop(db, shopId, at);
+  }
+}
