@@ -1,10 +1,29 @@
 import type { Vehicle } from '@carwash/core/api/customers';
+import { isOnline } from '@/services/connection';
+import { failureOf, isOutOfReach } from '@/services/failures';
+import { savedVehicle } from '@/services/saved-search';
 import { useLazyPlateLookupQuery } from '@/store/api/customers';
+import { useSavedList } from './useSavedList';
+
+/** How long the server gets when the phone has an answer of its own. */
+const PATIENCE_MS = 2500;
 
 export type KnownVehicle = Pick<Vehicle, 'id' | 'customerId'>;
 
-/** Gives the plate's vehicle, or null if the shop has none. Rejects with a `Failure`. */
+/**
+ * Gives the plate's vehicle, from the saved list if the server is out of reach. Only the server
+ * can say that the shop has none, which is null. Rejects with a `Failure`.
+ */
 export function usePlateLookup(): (plate: string) => Promise<KnownVehicle | null> {
   const [ask] = useLazyPlateLookupQuery();
-  return async (plate) => (await ask({ query: { plate } }).unwrap()).items[0] ?? null;
+  const { parts, asOf } = useSavedList();
+  return async (plate) => {
+    const saved = savedVehicle(parts, plate);
+    if (saved && !isOnline()) return saved;
+    const { data, error } = await ask({ query: { plate }, timeoutMs: saved && PATIENCE_MS });
+    if (!error) return data?.items[0] ?? null;
+    if (!asOf || !isOutOfReach(error)) throw error;
+    if (!saved) throw failureOf('not_saved');
+    return saved;
+  };
 }

@@ -38,3 +38,9 @@ export function toastFailure(error: unknown): void {
   const text = failureText(error);
   toast.error(text, { id: text });
 }
+
+/** The server said neither yes nor no. */
+export function isOutOfReach(error: unknown): boolean {
+  const { code, status = 0 } = asFailure(error);
+  return code === 'offline' || code === 'no_answer' || status >= 500;
+}

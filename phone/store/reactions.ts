@@ -4,12 +4,15 @@ import { createListenerMiddleware, isRejectedWithValue } from '@reduxjs/toolkit'
 import { asFailure } from '@/services/failures';
 import { api } from './api';
 import { meApi } from './api/me';
-import { forgetsShop, type RootState } from './reducer';
-import { activeShopId, meReceived, shopLost } from './slices/session';
+import type { RootState } from './reducer';
+import { keepSavedList } from './saved-list-sync';
+import { activeShopId, forgetsShop, meReceived, shopLost } from './slices/session';
 
 export const PERSIST_KEY = 'carwash';
 
 export const reactions = createListenerMiddleware<RootState>();
+
+keepSavedList(reactions);
 
 reactions.startListening({
   matcher: meApi.endpoints.me.matchFulfilled,

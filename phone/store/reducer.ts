@@ -1,19 +1,18 @@
-import { combineSlices, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
 import { device } from './slices/device';
-import { session, shopLost, signedOut } from './slices/session';
+import { savedList } from './slices/saved-list';
+import { forgetsShop, session } from './slices/session';
 
-const everySlice = combineSlices(api, device, session);
+const everySlice = combineSlices(api, device, session, { savedList });
 
 export type RootState = ReturnType<typeof everySlice>;
 
-export const forgetsShop = isAnyOf(signedOut, shopLost);
-
-/** Any slice not named here starts afresh when the shop is left. The API cache resets itself. */
+/** Any slice not named here starts afresh when the shop is left. The API cache and the saved list reset themselves. */
 export const rootReducer = (state: RootState | undefined, action: UnknownAction): RootState =>
   everySlice(
     state && forgetsShop(action)
-      ? { api: state.api, device: state.device, session: state.session }
+      ? { api: state.api, device: state.device, session: state.session, savedList: state.savedList }
       : state,
     action,
   );

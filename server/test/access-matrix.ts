@@ -142,6 +142,10 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'POST /cards/:id/refund': rule(['refund'], the('card', { reason: 'Moving away' })),
   'POST /transactions/:id/reverse': rule(['refund'], the('wash', { note: 'Wrong car' })),
 
+  'GET /saved-list': rule(['customers']),
+  'GET /saved-list/changes': rule(['customers'], () => ({
+    query: { part: '0', seen: '0', seq: '0' },
+  })),
   'GET /groups': rule(['customers', 'settings']),
   'POST /groups': rule(['customers'], () => ({ body: { name: newName() } })),
   'PATCH /groups/:id': rule(['customers'], (ids) => ({ id: ids.group, body: { name: newName() } })),

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { regions } from '../plates';
 import { problem } from '../problems';
+import { MOST_IN_PART, SAVED_PARTS } from '../saved-list';
 import { byId, day, id, line, name, orNull, out, pageOf, pageQuery, phone, plate } from './fields';
+import { groupSchema } from './groups';
 import { cardSchema } from './ledger';
 import { route } from './route';
 
@@ -131,4 +133,37 @@ export const editCustomer = route({
       .optional(),
   }),
   answer: customerDetailSchema,
+});
+
+const whole = z.coerce.number<number | string>().int().min(0);
+
+export const checkSavedList = route({
+  method: 'GET',
+  path: '/saved-list',
+  summary: 'For the list that a phone keeps: the sum of the stamps in each of its parts',
+  access: 'customers',
+  answer: z.object({
+    sums: z.array(z.int()),
+    /** The last customer to make the list: when they were seen, in microseconds, and their number. */
+    edge: z.object({ seen: z.int(), seq: z.int() }),
+    groups: z.array(groupSchema.pick({ id: true, name: true })),
+  }),
+});
+
+export const getSavedPart = route({
+  method: 'GET',
+  path: '/saved-list/changes',
+  summary: 'What changed in one part, given the stamps held (in base 36, joined by dots)',
+  access: 'customers',
+  query: z.object({
+    part: whole.max(SAVED_PARTS - 1),
+    seen: whole,
+    seq: whole,
+    held: z
+      .string()
+      .max(MOST_IN_PART * 9, { abort: true })
+      .regex(/^(?:[0-9a-z]{1,8}(?:\.|$))*$/)
+      .default(''),
+  }),
+  answer: z.object({ gone: z.array(z.int()), added: z.string() }),
 });

@@ -1,34 +1,57 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/Empty';
 import { IconButton } from '@/components/IconButton';
-import { PagedList } from '@/components/List';
+import { Column, Inline } from '@/components/Layout';
+import { List } from '@/components/List';
+import { CustomerFilters } from '@/components/members/CustomerFilters';
 import { CustomerLine } from '@/components/members/CustomerLine';
 import { memberLink } from '@/components/members/links';
 import { useCustomerSearch } from '@/components/members/useCustomerSearch';
 import { Screen } from '@/components/Screen';
+import { Skeleton } from '@/components/Skeleton';
+import { useSavedList } from '@/hooks/useSavedList';
+import { listed, type Filters } from '@/services/saved-search';
 
 const scan = () => router.push('/scan');
 
 function Customers() {
   const { t } = useTranslation();
-  const { q, query, box } = useCustomerSearch();
-  const empty = q ? (
-    <Empty icon="search" title={t('members.noMatch')} detail={t('members.noMatchWhy')} />
-  ) : (
-    <Empty
-      icon="people-outline"
-      title={t('members.none')}
-      action={{ label: t('members.scan'), icon: 'scan', onPress: scan }}
-    />
-  );
+  const { groups } = useSavedList();
+  const [chosen, choose] = useState<Filters>({});
+  // A deleted group stops filtering.
+  const filters = { ...chosen, groupId: groups.find(({ id }) => id === chosen.groupId)?.id };
+  const search = useCustomerSearch(filters);
+
+  const filtered = !!(filters.groupId ?? filters.notSeenDays);
+  const advice = search.onlySaved ? 'noMatchSaved' : filtered ? 'noMatchFiltered' : 'noMatchWhy';
+  const empty =
+    search.searching || filtered ? (
+      <Empty icon="search" title={t('members.noMatch')} detail={t(`members.${advice}`)} />
+    ) : (
+      <Empty
+        icon="people-outline"
+        title={t('members.none')}
+        action={{ label: t('members.scan'), icon: 'scan', onPress: scan }}
+      />
+    );
   return (
-    <PagedList
-      query={query}
-      header={box}
-      empty={empty}
-      renderItem={(customer) => (
-        <CustomerLine customer={customer} onPress={() => router.push(memberLink(customer.id))} />
+    <List
+      items={search.found}
+      header={
+        <Column gap="sm">
+          {search.box}
+          <CustomerFilters groups={groups} filters={filters} onChange={choose} />
+          {search.status}
+        </Column>
+      }
+      empty={search.settled && empty}
+      footer={search.loadingMore && <Skeleton heights={[72]} />}
+      onRefresh={search.refresh}
+      onEndReached={search.loadMore}
+      renderItem={(found) => (
+        <CustomerLine customer={listed(found)} onPress={() => router.push(memberLink(found.id))} />
       )}
     />
   );
@@ -36,16 +59,29 @@ function Customers() {
 
 export default function CustomersTab() {
   const { t } = useTranslation();
-  const add = (
-    <IconButton
-      icon="add"
-      variant="lime"
-      label={t('members.newVehicle')}
-      onPress={() => router.push('/vehicles/new')}
-    />
+  const actions = (
+    <Inline gap="sm">
+      <IconButton
+        icon="pricetags-outline"
+        label={t('members.groups.title')}
+        onPress={() => router.push('/groups')}
+      />
+      <IconButton
+        icon="add"
+        variant="lime"
+        label={t('members.newVehicle')}
+        onPress={() => router.push('/vehicles/new')}
+      />
+    </Inline>
   );
   return (
-    <Screen tab title={t('common.tabs.customers')} needs="customers" scroll={false} action={add}>
+    <Screen
+      tab
+      title={t('common.tabs.customers')}
+      needs="customers"
+      scroll={false}
+      action={actions}
+    >
       <Customers />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useLayoutEffect } from 'react';
 import { Platform } from 'react-native';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useSavedListUpkeep } from '@/hooks/useSavedList';
 import { i18n } from '@/locales';
 import { watchServer } from '@/services/connection';
 import { useMeQuery } from '@/store/api/me';
@@ -20,6 +21,8 @@ export function Upkeep() {
     pollingInterval: ACCOUNT_REFRESH_MS,
     skipPollingIfUnfocused: true,
   });
+
+  useSavedListUpkeep();
 
   useEffect(() => watchServer(address), [address]);
 

@@ -1,4 +1,3 @@
-import type { CustomerRow } from '@carwash/core/api/customers';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '@/components/Chip';
@@ -6,15 +5,10 @@ import { Inline } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { useShopTime } from '@/hooks/useShopTime';
+import type { Listed } from '@/services/saved-search';
 import { space } from '@/theme';
 
-export function CustomerLine({
-  customer,
-  onPress,
-}: {
-  customer: CustomerRow;
-  onPress: () => void;
-}) {
+export function CustomerLine({ customer, onPress }: { customer: Listed; onPress: () => void }) {
   const { t } = useTranslation();
   const { ago } = useShopTime();
   const { name, phone, plates, cardCount, lastVisitAt } = customer;

@@ -1,8 +1,10 @@
 import type { Card as CardData } from '@carwash/core/api/ledger';
 import { formatYuan } from '@carwash/core/money';
-import { router } from 'expo-router';
+import type { MemberView } from '@carwash/core/saved-list';
+import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { toast } from 'sonner-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Chip } from '@/components/Chip';
@@ -29,7 +31,7 @@ function Figure({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function MemberCard({ card }: { card: CardData }) {
+export function MemberCard({ card }: { card: MemberView['cards'][number] & Partial<CardData> }) {
   const { t } = useTranslation();
   const may = useMay();
   const { day } = useShopTime();
@@ -39,6 +41,9 @@ export function MemberCard({ card }: { card: CardData }) {
     card.serviceName,
     card.expiresAt ? t('members.validUntil', { day: day(card.expiresAt) }) : t('members.noExpiry'),
   ];
+  // A card from the saved list has no id.
+  const openMoneyStep = (href: Href) =>
+    cardId ? router.push(href) : toast.error(t('errors.cannotCharge'), { id: 'cannotCharge' });
   const action = { size: 'small', variant: 'outline', style: styles.action } as const;
   return (
     <Card role="group" aria-label={card.name} tint={status === 'active' ? 'membership' : undefined}>
@@ -66,19 +71,21 @@ export function MemberCard({ card }: { card: CardData }) {
           <Button
             {...action}
             label={t('members.topUp')}
-            onPress={() => router.push({ pathname: '/top-up', params: { customerId, cardId } })}
+            onPress={() => openMoneyStep({ pathname: '/top-up', params: { customerId, cardId } })}
           />
         )}
-        <Button
-          {...action}
-          label={t('members.statement.title')}
-          onPress={() => router.push({ pathname: '/statement', params: { cardId } })}
-        />
+        {!!cardId && (
+          <Button
+            {...action}
+            label={t('members.statement.title')}
+            onPress={() => router.push({ pathname: '/statement', params: { cardId } })}
+          />
+        )}
         {may('refund') && status !== 'refunded' && (
           <Button
             {...action}
             label={t('members.refund')}
-            onPress={() => router.push({ pathname: '/refund', params: { cardId } })}
+            onPress={() => openMoneyStep({ pathname: '/refund', params: { cardId } })}
           />
         )}
       </Inline>

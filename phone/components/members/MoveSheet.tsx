@@ -1,11 +1,12 @@
-import type { CustomerRow, Vehicle } from '@carwash/core/api/customers';
+import type { Vehicle } from '@carwash/core/api/customers';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { Loaded } from '@/components/Loaded';
 import { OptionGroup, OptionRow } from '@/components/OptionRow';
+import { listed, type Listed } from '@/services/saved-search';
 import { useEditVehicleMutation } from '@/store/api/customers';
+import { CustomerOption } from './OwnerSheet';
 import { useCustomerSearch } from './useCustomerSearch';
 
 const MATCHES_SHOWN = 6;
@@ -14,28 +15,20 @@ const MATCHES_SHOWN = 6;
 export function MoveSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () => void }) {
   const { t } = useTranslation();
   const [edit] = useEditVehicleMutation();
-  const [buyer, setBuyer] = useState<CustomerRow | null>(null);
-  const { query, box } = useCustomerSearch(MATCHES_SHOWN);
+  const [buyer, setBuyer] = useState<Listed | null>(null);
+  const { box, status, found } = useCustomerSearch();
 
   async function move() {
     await edit({ params: { id: vehicle.id }, body: { customerId: buyer?.id ?? null } }).unwrap();
     toast.success(t('members.moved', { plate: vehicle.plate }));
   }
 
-  const option = (customer: CustomerRow) => (
-    <OptionRow
-      key={customer.id}
-      title={customer.name ?? t('members.noName')}
-      subtitle={[customer.phone, ...customer.plates].filter(Boolean).join(' · ')}
-      selected={customer.id === buyer?.id}
-      onPress={() => setBuyer(customer)}
-    />
-  );
+  const others = found
+    .slice(0, MATCHES_SHOWN)
+    .filter(({ id }) => id !== vehicle.customerId)
+    .map(listed);
   // The chosen customer stays in view whatever is searched for next.
-  const choices = (found: CustomerRow[]) => {
-    const others = found.filter(({ id }) => id !== vehicle.customerId);
-    return buyer && !others.some(({ id }) => id === buyer.id) ? [buyer, ...others] : others;
-  };
+  const choices = buyer && !others.some(({ id }) => id === buyer.id) ? [buyer, ...others] : others;
 
   return (
     <ConfirmSheet
@@ -52,9 +45,15 @@ export function MoveSheet({ vehicle, onClose }: { vehicle: Vehicle; onClose: () 
           selected={!buyer}
           onPress={() => setBuyer(null)}
         />
-        <Loaded query={query} skeleton={[60]}>
-          {({ pages }) => choices(pages[0]?.items ?? []).map(option)}
-        </Loaded>
+        {status}
+        {choices.map((customer) => (
+          <CustomerOption
+            key={customer.id}
+            customer={customer}
+            selected={customer.id === buyer?.id}
+            onPress={() => setBuyer(customer)}
+          />
+        ))}
       </OptionGroup>
     </ConfirmSheet>
   );

@@ -1,4 +1,4 @@
-import type { CustomerDetail, Vehicle } from '@carwash/core/api/customers';
+import type { MemberView } from '@carwash/core/saved-list';
 import { shopDay } from '@carwash/core/shop-time';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -12,8 +12,8 @@ import { useShopTime } from '@/hooks/useShopTime';
 import { dueDates } from './VehicleFields';
 
 interface Props {
-  customer: CustomerDetail;
-  vehicle?: Vehicle;
+  customer: MemberView;
+  vehicle?: MemberView['vehicles'][number];
 }
 
 export function VehicleCard({ customer, vehicle }: Props) {

@@ -13,6 +13,7 @@ export const {
   useCustomerQuery,
   useCustomersInfiniteQuery,
   useLazyPlateLookupQuery,
+  useLazyCustomerMatchesQuery,
   useEditCustomerMutation,
   useAddVehicleMutation,
   useEditVehicleMutation,
@@ -21,6 +22,7 @@ export const {
   endpoints: (build) => ({
     customer: read(build, getCustomer, ['Customer']),
     customers: readPages(build, listCustomers, ['Customer']),
+    customerMatches: read(build, listCustomers, []),
     plateLookup: read(build, findVehicle, []),
     editCustomer: write(build, editCustomer, ['Customer']),
     addVehicle: write(build, addVehicle, ['Customer', 'Home']),

@@ -1,6 +1,6 @@
 import type { getMe } from '@carwash/core/api/accounts';
 import type { Answer } from '@carwash/core/api/route';
-import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 export type Me = Answer<typeof getMe>;
 
@@ -26,5 +26,7 @@ export const { signedIn, signedOut, meReceived } = session.actions;
 
 /** Still signed in, but no longer allowed the shop data that the phone holds. */
 export const shopLost = createAction('session/shopLost');
+
+export const forgetsShop = isAnyOf(signedOut, shopLost);
 
 export const activeShopId = (me: Me | null) => (me?.staff?.active ? me.staff.shopId : null);

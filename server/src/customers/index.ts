@@ -1,6 +1,7 @@
 import type { Subject } from '../subject';
 import { customerRoutes } from './customers';
 import { groupRoutes } from './groups';
+import { savedListRoutes } from './saved-list';
 import { vehicleRoutes } from './vehicles';
 
 export const customers: Subject = {
@@ -8,5 +9,6 @@ export const customers: Subject = {
     customerRoutes(api, db);
     vehicleRoutes(api, db);
     groupRoutes(api, db);
+    savedListRoutes(api, db);
   },
 };

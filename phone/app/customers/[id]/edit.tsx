@@ -8,6 +8,7 @@ import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Inline } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
 import { ContactSheet, VehicleSheet } from '@/components/members/EditSheets';
+import { GroupChoice } from '@/components/members/GroupChoice';
 import { memberLink } from '@/components/members/links';
 import { MoveSheet } from '@/components/members/MoveSheet';
 import { Plate } from '@/components/Plate';
@@ -36,6 +37,9 @@ function Editor({ customer }: { customer: CustomerDetail }) {
           subtitle={customer.phone ?? t('members.noPhone')}
           onPress={() => setOpen({ sheet: 'contact' })}
         />
+      </Section>
+      <Section title={t('members.groups.title')}>
+        <GroupChoice customer={customer} />
       </Section>
       <Section title={t('members.vehicles')}>
         {customer.vehicles.map((vehicle) => (

@@ -1,10 +1,13 @@
-import type { CustomerDetail, Vehicle } from '@carwash/core/api/customers';
+import type { CustomerDetail } from '@carwash/core/api/customers';
+import type { MemberView } from '@carwash/core/saved-list';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { Loaded } from '@/components/Loaded';
 import { MemberCard } from '@/components/members/MemberCard';
+import { SavedNotice } from '@/components/members/SavedNotice';
+import { useMember } from '@/components/members/useMember';
 import { VehicleCard } from '@/components/members/VehicleCard';
 import { OptionGroup, OptionRow } from '@/components/OptionRow';
 import { Row } from '@/components/Row';
@@ -12,9 +15,13 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
-import { useCustomerQuery } from '@/store/api/customers';
 
-function Details({ customer, vehicle }: { customer: CustomerDetail; vehicle?: Vehicle }) {
+interface Props {
+  customer: CustomerDetail | MemberView;
+  vehicle?: MemberView['vehicles'][number];
+}
+
+function Details({ customer, vehicle }: Props) {
   const { t } = useTranslation();
   const may = useMay();
   const customerId = customer.id;
@@ -49,8 +56,8 @@ function Details({ customer, vehicle }: { customer: CustomerDetail; vehicle?: Ve
       )}
       <Section title={t('members.cards')} action={issue}>
         {cards.length === 0 && <Text tone="muted">{t('members.noCards')}</Text>}
-        {cards.map((card) => (
-          <MemberCard key={card.id} card={card} />
+        {cards.map((card, place) => (
+          <MemberCard key={'id' in card ? String(card.id) : place} card={card} />
         ))}
       </Section>
       <Row
@@ -68,11 +75,11 @@ export default function Member() {
   const { t } = useTranslation();
   const may = useMay();
   const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
-  const query = useCustomerQuery({ params: { id } }, { skip: !may('lookUp') });
-  const vehicles = query.currentData?.vehicles ?? [];
+  const { query, saved } = useMember(id);
+  const vehicles = (saved?.member ?? query.currentData)?.vehicles ?? [];
   const vehicle = vehicles.find((owned) => owned.id === vehicleId) ?? vehicles[0];
 
-  const edit = may('customers') && (
+  const edit = may('customers') && !saved && (
     <IconButton
       icon="create-outline"
       label={t('common.edit')}
@@ -96,9 +103,16 @@ export default function Member() {
       footer={wash}
       onRefresh={query.refetch}
     >
-      <Loaded query={query} skeleton={[220, 180]}>
-        {(customer) => <Details customer={customer} vehicle={vehicle} />}
-      </Loaded>
+      {saved ? (
+        <>
+          <SavedNotice asOf={saved.asOf} onRetry={query.refetch} />
+          <Details customer={saved.member} vehicle={vehicle} />
+        </>
+      ) : (
+        <Loaded query={query} skeleton={[220, 180]}>
+          {(customer) => <Details customer={customer} vehicle={vehicle} />}
+        </Loaded>
+      )}
     </Screen>
   );
 }
