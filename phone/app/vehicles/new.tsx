@@ -1,5 +1,6 @@
 import { addVehicle, type CustomerRow } from '@carwash/core/api/customers';
 import type { Received } from '@carwash/core/api/route';
+import { regions } from '@carwash/core/plates';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,7 +23,8 @@ type Body = Received<typeof addVehicle>['body'];
 
 export default function NewVehicle() {
   const { t } = useTranslation();
-  const { plate } = useLocalSearchParams<{ plate?: string }>();
+  const params = useLocalSearchParams<{ plate?: string; region?: string }>();
+  const region = regions.find((known) => known === params.region);
   const [add] = useAddVehicleMutation();
   const [search] = useLazyCustomerMatchesQuery();
   const may = useMay();
@@ -43,7 +45,7 @@ export default function NewVehicle() {
 
   const form = useApiForm({
     schema: addVehicle.body,
-    defaults: { ...vehicleValues({ plate }), name: '', phone: '' },
+    defaults: { ...vehicleValues({ plate: params.plate, region }), name: '', phone: '' },
     toBody: withRegion,
     async send(body) {
       const holders = await holdersOf(body.phone);
