@@ -177,6 +177,26 @@ test('a server that hangs does not hold up a lookup', async ({ page, shop }) => 
   await expect(line(page, 'Balance')).toContainText('¥100.00');
 });
 
+test('a download that the signal cuts goes on from where it stopped', async ({ page, shop }) => {
+  for (let n = 10; n < 40; n++) await shop.call('POST', '/vehicles', { plate: `AA${n}` });
+  const answered: string[] = [];
+  let allowed = 5;
+  await page.route('**/api/saved-list/changes*', (route) => {
+    if (answered.length >= allowed) return route.abort();
+    answered.push(new URL(route.request().url()).searchParams.get('part')!);
+    return route.continue();
+  });
+  const savedPlates = async () => (await stored(page)).match(/"AA\d\d"/g)?.length;
+  const cut = page.waitForEvent('requestfailed', (sent) => sent.url().includes('/changes'));
+  await openAs(page, shop.token, '/');
+  await cut;
+  await expect.poll(() => page.evaluate(() => localStorage.length)).toBe(allowed + 2);
+  allowed = Infinity;
+  await page.reload();
+  await expect.poll(savedPlates).toBe(30);
+  expect(answered).toEqual([...new Set(answered)]);
+});
+
 for (const [event, change] of [
   ['signing out', null],
   ['being disabled', { active: false }],

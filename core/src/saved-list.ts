@@ -179,7 +179,8 @@ export function readPart(text = '[[],[],[]]'): Part {
 export const stampsOf = ({ customers, leftOut }: Part): number[] =>
   customers.map(([stamp]) => stamp).concat(leftOut);
 
-const utf8Bytes = (text: string) => new TextEncoder().encode(text).length;
+/** In UTF-8, at most. */
+const bytesOf = (text: string) => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
 /** The part after the server's changes. Past `PART_BYTES`, those seen longest ago are left out. */
 export function updatePart(held: Part, changes: { gone: number[]; added: string }): string {
@@ -191,7 +192,7 @@ export function updatePart(held: Part, changes: { gone: number[]; added: string 
   const leftOut = held.leftOut.filter((stamp) => !gone.has(stamp));
   for (;;) {
     const text = writePart({ customers, leftOut });
-    const excess = utf8Bytes(text) / PART_BYTES - 1;
+    const excess = bytesOf(text) / PART_BYTES - 1;
     if (excess <= 0 || customers.length === 0) return text;
     const dropped = customers.splice(-Math.ceil((customers.length * excess) / (excess + 2)));
     leftOut.push(...dropped.map(([stamp]) => stamp));

@@ -20,10 +20,16 @@ export function usePlateLookup(): (plate: string) => Promise<KnownVehicle | null
   return async (plate) => {
     const saved = savedVehicle(parts, plate);
     if (saved && !isOnline()) return saved;
-    const { data, error } = await ask({ query: { plate }, timeoutMs: saved && PATIENCE_MS });
-    if (!error) return data?.items[0] ?? null;
-    if (!asOf || !isOutOfReach(error)) throw error;
-    if (!saved) throw failureOf('not_saved');
-    return saved;
+    return ask({ query: { plate }, timeoutMs: saved && PATIENCE_MS })
+      .unwrap()
+      .then(
+        ({ items }) => items[0] ?? null,
+        (error: unknown) => {
+          if (!asOf || !isOutOfReach(error)) throw error;
+          // eslint-disable-next-line @typescript-eslint/only-throw-error -- as RTK Query's are
+          if (!saved) throw failureOf('not_saved');
+          return saved;
+        },
+      );
   };
 }

@@ -13,6 +13,7 @@ import {
 } from './slices/saved-list';
 
 const PART_TIMEOUT_MS = 45_000;
+const RETRY_AFTER_MS = 2000;
 
 const { savedListCheck, savedPart } = savedListApi.endpoints;
 
@@ -42,7 +43,8 @@ export function keepSavedList({ startListening }: ListenerMiddlewareInstance<Roo
           .map((stamp) => stamp.toString(36))
           .join('.');
         const call = { query: { ...edge, part, held }, timeoutMs: PART_TIMEOUT_MS };
-        const { data } = await pause(dispatch(savedPart.initiate(call, { track: false })));
+        const download = () => pause(dispatch(savedPart.initiate(call, { track: false })));
+        const data = (await download()).data ?? (await delay(RETRY_AFTER_MS).then(download)).data;
         if (!data || isWiped()) return;
         dispatch(partReceived({ part, text: updatePart(before, data), asOf }));
       }

@@ -21,6 +21,8 @@ import { SavedNotice } from './SavedNotice';
 
 const TYPING_PAUSE_MS = 250;
 const SHORTEST_NEAR_TERM = 3;
+/** The list gets saved customers this many at a time, so that a keystroke lays out few rows. */
+const SAVED_PAGE = 200;
 
 /** Null while they are being looked for. An empty `term` has none. */
 function useNearMatches(term: string, { groupId, notSeenDays }: Filters): Entry[] | null {
@@ -50,6 +52,7 @@ export function useCustomerSearch(filters: Filters = {}) {
   const online = useOnline();
   const { parts, asOf } = useSavedList();
   const [typed, setTyped] = useState('');
+  const [savedShown, setSavedShown] = useState(SAVED_PAGE);
   const q = useSettled(typed.trim(), TYPING_PAUSE_MS);
   const query = useCustomersInfiniteQuery({ query: { ...filters, q: q || undefined } });
 
@@ -59,9 +62,14 @@ export function useCustomerSearch(filters: Filters = {}) {
   const answer = paused && !onlySaved ? query.currentData : undefined;
   const exact: (Entry | Listed)[] = answer
     ? answer.pages.flatMap((page) => page.items)
-    : exactMatches(entriesOf(parts), term, filters);
+    : exactMatches(entriesOf(parts), term, filters).slice(0, savedShown);
   const near = useNearMatches(paused && exact.length === 0 ? term : '', filters);
   const found = exact.length > 0 ? exact : (near ?? []);
+
+  function loadMore() {
+    if (answer && query.hasNextPage) void query.fetchNextPage();
+    else if (!answer && exact.length === savedShown) setSavedShown(savedShown + SAVED_PAGE);
+  }
 
   const box = (
     <TextBox
@@ -72,7 +80,10 @@ export function useCustomerSearch(filters: Filters = {}) {
       maxLength={60}
       returnKeyType="search"
       value={typed}
-      onChangeText={setTyped}
+      onChangeText={(text) => {
+        setTyped(text);
+        setSavedShown(SAVED_PAGE);
+      }}
     />
   );
   const status = (
@@ -95,7 +106,7 @@ export function useCustomerSearch(filters: Filters = {}) {
     settled: paused && near !== null && (onlySaved || !!answer),
     onlySaved,
     refresh: query.refetch,
-    loadMore: () => answer && query.hasNextPage && query.fetchNextPage(),
+    loadMore,
     loadingMore: query.isFetchingNextPage,
   };
 }

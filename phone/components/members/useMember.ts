@@ -8,19 +8,20 @@ import { useCustomerQuery } from '@/store/api/customers';
 
 const PATIENCE_MS = 1500;
 
-/** The server's answer, and the saved copy to show in its place while the server is out of reach. */
+/** A member from the server. While that is out of reach, the phone's newest copy and its `asOf`. */
 export function useMember(id: string) {
   const may = useMay();
   const online = useOnline();
-  const { parts, asOf } = useSavedList();
+  const saved = useSavedList();
   const query = useCustomerQuery({ params: { id } }, { skip: !may('lookUp') });
   const waited = useSettled(true, PATIENCE_MS, false);
+  const { currentData, error, fulfilledTimeStamp = 0 } = query;
 
-  const unanswered = query.error
-    ? isOutOfReach(query.error)
-    : !query.currentData && (waited || !online);
-  const isNewer =
-    asOf && (!query.currentData || Date.parse(asOf) > (query.fulfilledTimeStamp ?? 0));
-  const member = unanswered && isNewer ? savedMember(parts, id) : undefined;
-  return { query, saved: member && asOf ? { member, asOf } : undefined };
+  const unanswered = error ? isOutOfReach(error) : !online || (waited && !currentData);
+  if (!unanswered) return { query, member: error ? undefined : currentData };
+
+  const heard = { member: currentData, asOf: new Date(fulfilledTimeStamp).toISOString() };
+  const listed = { member: savedMember(saved.parts, id), asOf: saved.asOf ?? '' };
+  const newest = listed.member && (!currentData || listed.asOf > heard.asOf) ? listed : heard;
+  return { query, member: newest.member, asOf: newest.member && newest.asOf };
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { addGroup, editGroup, listGroups, removeGroup } from '@carwash/core/api/groups';
 import { found, Refusal } from '@carwash/core/refusals';
 import { sql } from 'kysely';
@@ -7,6 +8,8 @@ import type { Api } from '../http/api';
 import { page } from '../http/paging';
 import { newId } from '../ids';
 
+const LEAVING_AT_ONCE = 50;
+
 export const shopGroups = (db: Db, shopId: string) =>
   db.selectFrom('groups').selectAll().where('shopId', '=', shopId);
 
@@ -15,6 +18,21 @@ export async function requireGroups(db: Db, shopId: string, ids: readonly string
   if (ids.length === 0) return;
   const known = await shopGroups(db, shopId).where('id', 'in', ids).forKeyShare().execute();
   if (known.length < new Set(ids).size) throw new Refusal('not_found');
+}
+
+/** A few customers at a time, so that charges get their turn while a large group is emptied. */
+async function emptyGroup(db: Db, groupId: string): Promise<void> {
+  const { rows } = await sql<{ id: string }>`
+    select id from customers where group_ids @> ${[groupId]} order by id`.execute(db);
+  for (let from = 0; from < rows.length; from += LEAVING_AT_ONCE) {
+    const ids = rows.slice(from, from + LEAVING_AT_ONCE).map(({ id }) => id);
+    // Locked in the order that charges lock them, so that the two cannot deadlock.
+    await sql`
+      update customers set group_ids = array_remove(group_ids, ${groupId}) where id = any (array(
+        select id from customers where id = any (${ids}) order by id for no key update
+      ))`.execute(db);
+    await setImmediate();
+  }
 }
 
 function refuseTakenName(error: unknown): never {
@@ -43,15 +61,13 @@ export function groupRoutes(api: Api, db: Db): void {
     ),
   );
 
-  api.on(removeGroup, ({ caller, params: { id } }) =>
-    db.transaction().execute(async (trx) => {
-      const removal = trx.deleteFrom('groups').where('shopId', '=', caller.shop.id);
-      found(await removal.where('id', '=', id).returning('id').executeTakeFirst());
-      // Locked in the order that charges lock them, so that the two cannot deadlock.
-      await sql`
-        update customers set group_ids = array_remove(group_ids, ${id}) where id = any (array(
-          select id from customers where group_ids @> ${[id]} order by id for no key update
-        ))`.execute(trx);
-    }),
-  );
+  api.on(removeGroup, async ({ caller, params: { id } }) => {
+    await requireGroups(db, caller.shop.id, [id]);
+    await emptyGroup(db, id);
+    await db.transaction().execute(async (trx) => {
+      await trx.deleteFrom('groups').where('id', '=', id).execute();
+      // Whoever joined meanwhile.
+      await emptyGroup(trx, id);
+    });
+  });
 }

@@ -75,11 +75,11 @@ export default function Member() {
   const { t } = useTranslation();
   const may = useMay();
   const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
-  const { query, saved } = useMember(id);
-  const vehicles = (saved?.member ?? query.currentData)?.vehicles ?? [];
+  const { query, member, asOf } = useMember(id);
+  const vehicles = member?.vehicles ?? [];
   const vehicle = vehicles.find((owned) => owned.id === vehicleId) ?? vehicles[0];
 
-  const edit = may('customers') && !saved && (
+  const edit = may('customers') && !asOf && (
     <IconButton
       icon="create-outline"
       label={t('common.edit')}
@@ -103,14 +103,12 @@ export default function Member() {
       footer={wash}
       onRefresh={query.refetch}
     >
-      {saved ? (
-        <>
-          <SavedNotice asOf={saved.asOf} onRetry={query.refetch} />
-          <Details customer={saved.member} vehicle={vehicle} />
-        </>
+      {!!asOf && <SavedNotice asOf={asOf} onRetry={query.refetch} />}
+      {member ? (
+        <Details customer={member} vehicle={vehicle} />
       ) : (
         <Loaded query={query} skeleton={[220, 180]}>
-          {(customer) => <Details customer={customer} vehicle={vehicle} />}
+          {() => null}
         </Loaded>
       )}
     </Screen>
