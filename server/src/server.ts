@@ -12,6 +12,9 @@ import { subjects } from './subjects';
 // This file and the bundle both lie two folders below the package's root.
 const WEB_ROOT = fileURLToPath(new URL('../../dist/web', import.meta.url));
 
+/** How long a stopping server waits for a phone that has sent half a request. */
+const GRACE_MS = 5_000;
+
 const addressOf = (host: string, port: number) =>
   `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
 
@@ -40,7 +43,9 @@ export async function startServer(given: Settings) {
       context,
       routes: api.routes,
       async close() {
+        const impatience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
         await app.close();
+        clearTimeout(impatience);
         await Promise.all(workers.map((worker) => worker.stop()));
         await database.close();
       },

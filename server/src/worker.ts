@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
+import { messageOf } from './error-message';
 
 export interface Worker {
   /** Runs again now, without waiting out the interval. */
@@ -20,11 +21,19 @@ export function repeat(
 ): Worker {
   const stopping = new AbortController();
   let alarm = new AbortController();
+  let lastFault: string | undefined;
 
   const running = (async () => {
     while (!stopping.signal.aborted) {
       alarm = new AbortController();
-      await work(stopping.signal).catch((err: unknown) => log.error({ err }, `${name} failed`));
+      try {
+        await work(stopping.signal);
+        lastFault = undefined;
+      } catch (err) {
+        // An outage is logged once, not on every round.
+        if (messageOf(err) !== lastFault) log.error({ err }, `${name} failed`);
+        lastFault = messageOf(err);
+      }
       await sleep(pauseMs, undefined, { signal: alarm.signal }).catch(() => undefined);
     }
   })();

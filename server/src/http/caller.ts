@@ -6,6 +6,7 @@ import { DAY_MS, MINUTE_MS } from '@carwash/core/shop-time';
 import { now } from '../clock';
 import { batched, batchStatement } from '../database/batched';
 import type { Db } from '../database/db';
+import { isDatabaseUnavailable } from '../database/errors';
 
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
 
@@ -71,7 +72,11 @@ export function createAuthenticator(db: Db) {
         .updateTable('sessions')
         .set({ lastUsedAt: at })
         .where('tokenHash', '=', tokenHash)
-        .execute();
+        .execute()
+        .catch((error: unknown) => {
+          // A full disk must not stop lookups.
+          if (!isDatabaseUnavailable(error)) throw error;
+        });
     }
     return { tokenHash, user, staff, shop: shop && { ...shop, plan: currentPlan(shop, at) } };
   };

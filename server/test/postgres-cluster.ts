@@ -20,19 +20,17 @@ export function startPostgres() {
     text(path.join(programs, program), args, { uid, gid, cwd: folder });
 
   run('initdb', '-D', 'data', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale');
-  run('pg_ctl', '-D', 'data', '-l', 'log', '-o', `-k ${folder} -h ''`, 'start');
-  const url = `postgres://postgres@localhost/postgres?host=${folder}`;
-  run('pgbench', '-i', '-s', '16', url);
+  const control = (...args: string[]) => run('pg_ctl', '-D', 'data', '-l', 'log', ...args);
+  const start = () => control('-o', `-k ${folder} -h ''`, 'start');
+  const crash = () => control('-m', 'immediate', 'stop');
+  start();
   return {
-    url,
-    tpcbPerSecond: (seconds: number) =>
-      Number(
-        /tps = ([\d.]+)/.exec(
-          run('pgbench', '-c', '16', '-j', '4', '-T', String(seconds), url),
-        )?.[1],
-      ),
-    stop() {
-      run('pg_ctl', '-D', 'data', '-m', 'immediate', 'stop');
+    url: `postgres://postgres@localhost/postgres?host=${folder}`,
+    run,
+    start,
+    crash,
+    remove() {
+      crash();
       rmSync(folder, { recursive: true });
     },
   };

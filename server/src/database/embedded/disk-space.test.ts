@@ -1,0 +1,35 @@
+import fs from 'node:fs';
+import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
+import { forThisTest } from '../../../test/backups';
+import { busyCounter } from '../../../test/busy-counter';
+import { newCounter } from '../../../test/counter';
+import { createEmbeddedDatabase } from '../../../test/database';
+import { startServer } from '../../server';
+import { readSettings } from '../../settings';
+
+const fillDisk = () => vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 9, bsize: 4096 });
+afterEach(() => void vi.restoreAllMocks().useRealTimers());
+
+it('refuses charges on a full disk, still answers lookups, and carries on when there is room', async () => {
+  const env = await forThisTest(createEmbeddedDatabase());
+  const { url, close } = await startServer(readSettings({ ...env, LOG_LEVEL: 'silent' }));
+  onTestFinished(close);
+  const shop = await newCounter(url);
+  const { card } = await shop.member();
+  const counter = await busyCounter(url);
+
+  expect(await counter.during(url, fillDisk)).toEqual(new Set(['unavailable']));
+  // By now the sign-in is due to be renewed, which is a write.
+  vi.setSystemTime(Date.now() + 120_000);
+  expect(await shop.call('GET', `/cards/${card.id}`)).toEqual(card);
+
+  vi.restoreAllMocks();
+  await counter.checkAgain(url);
+  await counter.expectEachChargedOnce(url, env);
+});
+
+it('will not start on a full disk, and says why', async () => {
+  const env = await forThisTest(createEmbeddedDatabase());
+  fillDisk();
+  await expect(startServer(readSettings(env))).rejects.toThrow('is full: it needs 32 MB free');
+});
