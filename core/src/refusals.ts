@@ -37,7 +37,7 @@ export const refusals = {
   shop_has_history: [409, 'A shop with transactions cannot be abandoned'],
   no_email_service: [409, 'This server cannot send email. Ask its operator for a reset code'],
 
-  already_sent: [409, 'That text has been sent, or is on its way'],
+  already_sent: [409, 'That message has been sent, or is on its way'],
   not_resendable: [409, 'Only the text of a redemption that still stands can be sent again'],
   texts_off: [409, 'Usage texts are turned off'],
 
@@ -57,6 +57,19 @@ export const refusals = {
   oa_unreachable: [409, 'WeChat is busy or cannot be reached'],
   oa_no_answer: [409, 'WeChat did not answer'],
   oa_refused: [409, 'WeChat refused the request'],
+  oa_no_recipients: [409, 'Nobody in these groups has linked their WeChat'],
+  oa_one_recipient: [409, 'WeChat needs at least two recipients, and only one member is linked'],
+  oa_monthly_limit: [
+    409,
+    'WeChat left out followers who have had four broadcasts this month, or who refuse them',
+  ],
+  oa_mass_rejected: [409, "WeChat's review did not pass this broadcast"],
+  oa_missed: [409, 'The server was not running at that time, and it is now too late to send'],
+
+  order_confirmed: [409, 'This order has already been confirmed, and its card issued'],
+  order_cancelled: [409, 'This order has been cancelled'],
+  product_gone: [409, 'This card product is no longer on sale'],
+  customer_changed: [409, 'The plate has changed hands. Check who gets the card'],
 } as const satisfies Record<string, readonly [number, string]>;
 
 export type RefusalCode = keyof typeof refusals;

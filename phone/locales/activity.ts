@@ -33,6 +33,9 @@ export const en = {
     texts_turned_off: 'Usage texts turned off',
     account_bound: 'Official account bound',
     account_unbound: 'Official account unbound',
+    order_cancelled: 'Order cancelled',
+    broadcast_scheduled: 'Broadcast scheduled',
+    broadcast_cancelled: 'Broadcast cancelled',
     member_unlinked: 'WeChat link removed',
   },
   fields: {
@@ -55,6 +58,7 @@ export const en = {
     date: 'Date',
     smsEnabled: 'Usage texts',
     signature: 'Signature',
+    content: 'Message',
     smsBalanceFen: 'SMS balance',
   },
 };
@@ -94,6 +98,9 @@ export const zh: typeof en = {
     texts_turned_off: '关闭消费短信',
     account_bound: '绑定公众号',
     account_unbound: '解绑公众号',
+    order_cancelled: '取消订单',
+    broadcast_scheduled: '安排群发',
+    broadcast_cancelled: '取消群发',
     member_unlinked: '解除微信绑定',
   },
   fields: {
@@ -116,6 +123,7 @@ export const zh: typeof en = {
     date: '日期',
     smsEnabled: '消费短信',
     signature: '短信签名',
+    content: '内容',
     smsBalanceFen: '短信余额',
   },
 };

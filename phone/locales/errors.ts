@@ -61,7 +61,7 @@ export const zh: typeof en = {
     shop_has_history: '已有交易的门店不能注销',
     no_email_service: '此服务器无法发送邮件，请向运营方索取重置码',
 
-    already_sent: '此短信已发送或正在发送',
+    already_sent: '此消息已发送或正在发送',
     not_resendable: '只有未撤销的扣卡记录可以重发短信',
     texts_off: '消费短信已关闭',
 
@@ -78,6 +78,16 @@ export const zh: typeof en = {
     oa_unreachable: '微信繁忙或无法连接',
     oa_no_answer: '微信没有响应',
     oa_refused: '微信拒绝了此请求',
+    oa_no_recipients: '这些分组中还没有人绑定微信',
+    oa_one_recipient: '微信群发至少需要两位接收人，目前只有一位会员已绑定',
+    oa_monthly_limit: '本月已收满 4 条群发或已拒收的粉丝，微信不予发送',
+    oa_mass_rejected: '此群发未通过微信审核',
+    oa_missed: '到点时服务器未运行，现已错过发送时间',
+
+    order_confirmed: '此订单已确认并开卡',
+    order_cancelled: '此订单已取消',
+    product_gone: '此卡种已停售',
+    customer_changed: '此车牌的归属已变动，请核对开卡客户',
   },
   problems: {
     required: '必填',

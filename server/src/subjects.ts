@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { activity } from './activity';
 import { analytics } from './analytics';
+import { broadcasts } from './broadcasts';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
 import { expenses } from './expenses';
@@ -8,6 +9,7 @@ import { home } from './home';
 import { inbox } from './inbox';
 import { ledger } from './ledger';
 import { officialAccount } from './official-account';
+import { orders } from './orders';
 import { printers } from './printers';
 import { sms } from './sms';
 import { staff } from './staff';
@@ -23,6 +25,8 @@ export const subjects: Subject[] = [
   ledger,
   sms,
   officialAccount,
+  orders,
+  broadcasts,
   home,
   printers,
   expenses,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../src/database/db';
 import { PASSWORD, type TestShop } from './shop';
 
 let plates = 10_000;
@@ -46,7 +47,25 @@ export async function stock({ call }: TestShop, staff: string) {
   return { ids: ids as Record<keyof typeof ids, string>, plate: car.plate as string };
 }
 
-export type Ids = Awaited<ReturnType<typeof stock>>['ids'];
+/** With the rows that the API makes only for a shop with an official account. */
+export async function stockInFull(db: Db, shop: TestShop, staff: string) {
+  const { ids, plate } = await stock(shop, staff);
+  const [order, broadcast] = [randomUUID(), randomUUID()];
+  const made = { shopId: shop.id, createdAt: new Date() };
+  const ordered = { productId: ids.product, productName: 'Card', priceFen: 50_000 };
+  await db
+    .insertInto('orders')
+    .values({ id: order, ...made, ...ordered, plate, plateKey: plate, phone: MEMBER_PHONE })
+    .execute();
+  const groups = { groupIds: [ids.group], groupNames: ['Group'], staffName: 'Owner' };
+  await db
+    .insertInto('broadcasts')
+    .values({ id: broadcast, ...made, ...groups, content: 'News', sendAt: '2199-01-01T00:00:00Z' })
+    .execute();
+  return { ids: { ...ids, order, broadcast }, plate };
+}
+
+export type Ids = Awaited<ReturnType<typeof stockInFull>>['ids'];
 
 export interface Request {
   id?: string;
@@ -204,6 +223,23 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'DELETE /official-account/banner': rule(['settings']),
   'GET /public/shops/:shopId/banner': rule('anyone', undefined, { answers: 400 }),
   'GET /MP_verify_:name.txt': rule('anyone', undefined, { answers: 404 }),
+
+  'GET /orders': rule(['issue']),
+  'GET /orders/:id': rule(['issue'], the('order')),
+  'POST /orders/:id/confirm': rule(['issue'], the('order', { payment, allowRepeat: true })),
+  'POST /orders/:id/cancel': rule(['issue'], the('order')),
+  'GET /public/shops/:shopId/buy': rule('anyone', undefined, { answers: 400 }),
+  'POST /public/shops/:shopId/buy': rule('anyone', undefined, { answers: 400 }),
+  'GET /public/shops/:shopId/buy/return': rule('anyone', undefined, { answers: 400 }),
+  'POST /public/shops/:shopId/buy/withdraw': rule('anyone', undefined, { answers: 400 }),
+  'GET /broadcasts': rule(['settings']),
+  'GET /broadcasts/audience': rule(['settings'], (ids) => ({ query: { groupIds: ids.group } })),
+  'POST /broadcasts': rule(
+    ['settings'],
+    (ids) => ({ body: { groupIds: [ids.group], content: 'News' } }),
+    { answers: 409 },
+  ),
+  'POST /broadcasts/:id/cancel': rule(['settings'], the('broadcast')),
 
   'POST /messaging/topup': rule(OWNER, sending({ code: 'unknown' }), { answers: 409 }),
   'POST /services': rule(OWNER, () => ({ body: { name: newName(), priceFen: 100 } })),

@@ -11,6 +11,8 @@ export const getHome = route({
     revenueFen: z.int(),
     yesterdayRevenueFen: z.int(),
     newMembers: z.int(),
+    /** Zero without `issue`. */
+    pendingOrders: z.int(),
     trialDaysLeft: z.int().nullable(),
     banners: z.array(z.enum(['trial_low', 'sms_low', 'read_only'])),
     /** What a new shop has yet to do, in order. Empty for anyone but the owner. */

@@ -15,8 +15,8 @@ export interface Route {
   whileReadOnly?: true;
   /** A money call: it needs an `Idempotency-Key`, and a known key gives its first result. */
   keyed?: true;
-  /** A body that is not JSON, and that the handler reads itself. */
-  consumes?: 'multipart/form-data' | 'text/xml';
+  /** A body that is not JSON, which the handler reads itself unless `body` declares a form. */
+  consumes?: 'multipart/form-data' | 'application/x-www-form-urlencoded' | 'text/xml';
   /** The file field of a multipart body, for the OpenAPI document. */
   upload?: string;
   /** An answer that is not JSON, and that the handler sends itself. */

@@ -8,6 +8,7 @@ import { now } from '../clock';
 import { newMembersOn } from '../customers/new-members';
 import type { Db } from '../database/db';
 import { sumTakings, takingsByStaff } from '../ledger/takings';
+import { countPending } from '../orders/queries';
 import type { Subject } from '../subject';
 
 const shopState = (db: Db, shopId: string) =>
@@ -31,11 +32,12 @@ export const home: Subject = {
     api.on(getHome, async ({ caller: { staff, shop } }) => {
       const at = now();
       const day = shopDay(at);
-      const [todays, yesterdays, state, newMembers] = await Promise.all([
+      const [todays, yesterdays, state, newMembers, pendingOrders] = await Promise.all([
         takingsByStaff(db, shop.id, day),
         takingsByStaff(db, shop.id, addDays(day, -1)),
         shopState(db, shop.id),
         newMembersOn(db, shop.id, day),
+        may(staff, 'issue') ? countPending(db, shop.id) : 0,
       ]);
       const revenue = (rows: typeof todays) =>
         sumTakings(rows.filter((row) => may(staff, 'analytics') || row.staffId === staff.id))
@@ -52,6 +54,7 @@ export const home: Subject = {
         revenueFen: revenue(todays),
         yesterdayRevenueFen: revenue(yesterdays),
         newMembers,
+        pendingOrders,
         trialDaysLeft: daysLeft,
         banners: (['trial_low', 'sms_low', 'read_only'] as const).filter((banner) => due[banner]),
         firstSteps: (['service', 'product', 'card'] as const).filter(

@@ -5,7 +5,7 @@ import {
   EVERY_PERMISSION,
   matrix,
   MEMBER_PHONE,
-  stock,
+  stockInFull,
   type Ids,
   type Request,
   type Rule,
@@ -39,8 +39,8 @@ const people = {
   ...Object.fromEntries(EVERY_PERMISSION.map((permission, at) => [permission, holders[at]])),
 };
 const callers = ['nobody', ...Object.keys(people)];
-let ours = await stock(shop, colleague.staffId);
-const theirs = await stock(rival, rivalColleague.staffId);
+let ours = await stockInFull(db, shop, colleague.staffId);
+const theirs = await stockInFull(db, rival, rivalColleague.staffId);
 
 /** On a new sign-in each time, since one of the calls ends it. */
 async function signedIn(account?: { email: string }) {
@@ -72,7 +72,7 @@ async function restock() {
     .where('id', '<>', disabled.staffId)
     .where('active', '=', false)
     .execute();
-  ours = await stock(shop, colleague.staffId);
+  ours = await stockInFull(db, shop, colleague.staffId);
 }
 
 async function afterTheTrial<T>(work: () => Promise<T>): Promise<T> {

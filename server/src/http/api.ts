@@ -38,6 +38,8 @@ export interface Api {
   routes: Route[];
 }
 
+const FORM_TYPE = /^(multipart\/form-data|application\/x-www-form-urlencoded)/i;
+
 const keyHeader = z.object({ 'idempotency-key': id });
 
 function refusalFor(route: Route, { staff, shop }: Account): Refusal | undefined {
@@ -61,6 +63,7 @@ const documented = (route: Route) => ({
   ...(route.params && { params: route.params }),
   ...(route.query && { querystring: route.query }),
   ...(route.body && { body: route.body }),
+  ...(route.body && route.consumes && { consumes: [route.consumes] }),
   ...(route.upload && {
     consumes: ['multipart/form-data'],
     body: z.object({ [route.upload]: z.file() }),
@@ -92,8 +95,9 @@ export function createApi(app: FastifyInstance, db: Db): Api {
 
   async function receive(route: Route, request: FastifyRequest) {
     try {
-      // A form leaves `body` unset, which a JSON route would take for an empty edit.
-      if (request.isMultipart() && route.consumes !== 'multipart/form-data')
+      // A JSON route would take a form for an empty edit, or for its own fields.
+      const form = FORM_TYPE.exec(request.headers['content-type'] ?? '')?.[1]?.toLowerCase();
+      if (form && form !== route.consumes)
         throw new Refusal('invalid', { fields: { body: { code: 'invalid' } } });
       const headers = valid(route.keyed && keyHeader, request.headers);
       return {

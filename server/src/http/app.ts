@@ -1,6 +1,7 @@
 import { route } from '@carwash/core/api/route';
 import { Refusal } from '@carwash/core/refusals';
 import cors from '@fastify/cors';
+import formBodies from '@fastify/formbody';
 import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import staticFiles from '@fastify/static';
@@ -112,6 +113,7 @@ export async function createApp(
 
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'], maxAge: 7200 });
   await app.register(multipart);
+  await app.register(formBodies);
   await app.register(swagger, {
     transform: jsonSchemaTransform,
     openapi: {

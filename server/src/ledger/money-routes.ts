@@ -8,6 +8,7 @@ import type { Api } from '../http/api';
 import { newId } from '../ids';
 import { reportCorrection, reversal } from './corrections';
 import type { Facts } from './facts';
+import type { Decision } from './operation';
 import { createSettler } from './settle';
 
 const paid = ({ method, reference }: z.output<typeof routes.payment>) => ({
@@ -20,6 +21,28 @@ const sold = (product: NonNullable<Facts['product']>, today: Day) => ({
   productName: product.name,
   saleExpiresAt: rules.expiryOfSale(product, today),
 });
+
+interface Sale {
+  customerId: string;
+  staffId: string;
+  payment: z.output<typeof routes.payment>;
+}
+
+export function issuing(
+  product: NonNullable<Facts['product']>,
+  { customerId, staffId, payment }: Sale,
+  today: Day,
+  at: string,
+): Decision {
+  const { type, name, uses, serviceId, serviceName, shopId } = product;
+  const terms = { productId: product.id, type, name, uses, serviceId, serviceName };
+  return {
+    ...rules.issue(product, today),
+    kind: 'issue',
+    card: { id: newId(), shopId, customerId, issuedBy: staffId, ...terms, createdAt: at },
+    details: { ...sold(product, today), ...paid(payment) },
+  };
+}
 
 /** A service that is off sale can still be had with a card that was sold for it. */
 function wash(facts: Facts) {
@@ -44,18 +67,8 @@ export function moneyRoutes(api: Api, context: Context): void {
       ...body,
       request: ['issue', body],
       names: { customerId: body.customerId, productId: body.productId },
-      decide(facts, today, at) {
-        const product = found(facts.product);
-        const { type, name, uses, serviceId, serviceName, shopId } = product;
-        const owner = { shopId, customerId: body.customerId, issuedBy: caller.staff.id };
-        const terms = { productId: product.id, type, name, uses, serviceId, serviceName };
-        return {
-          ...rules.issue(product, today),
-          kind: 'issue',
-          card: { id: newId(), ...owner, ...terms, createdAt: at },
-          details: { ...sold(product, today), ...paid(body.payment) },
-        };
-      },
+      decide: (facts, today, at) =>
+        issuing(found(facts.product), { ...body, staffId: caller.staff.id }, today, at),
     }),
   );
 

@@ -19,6 +19,8 @@ export interface Decision extends Outcome<CardState | null> {
   details: Partial<TransactionRow>;
   /** Left out, the customer's last visit stays. */
   lastVisitAt?: string | null;
+  /** Runs first in the same database transaction. It is kept even if the posting must be retried. */
+  beforehand?: (trx: Db) => Promise<void>;
   /** More writes for the same database transaction. */
   alongside?: (trx: Db, entry: TransactionRow) => Promise<void>;
 }
@@ -27,6 +29,8 @@ export interface Operation {
   /** What makes two calls the same request. */
   request: unknown;
   names: Named;
+  /** Not stored yet: the decision's `beforehand` inserts them. */
+  newCustomer?: { id: string; phone: string | null };
   expectedAmountFen?: number | null;
   allowRepeat?: boolean | null;
   decide(facts: Facts, today: Day, at: string): Decision | Promise<Decision>;

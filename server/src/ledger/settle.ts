@@ -9,7 +9,7 @@ import { violates } from '../database/errors';
 import type { Member } from '../http/caller';
 import { toSettlement } from './answers';
 import { accessCards } from './cards';
-import { createFactsReader } from './facts';
+import { createFactsReader, type Facts } from './facts';
 import { toPosting, type Decision, type Operation } from './operation';
 import { createPoster, post, type Posting } from './post';
 import { isKnownKey } from './request-keys';
@@ -17,6 +17,9 @@ import type { TransactionRow } from './tables';
 
 /** A try fails only because another charge on the customer succeeded. */
 const MOST_TRIES = 500;
+
+const unsaved = ({ newCustomer }: Operation): Facts['customer'] =>
+  newCustomer ? { ...newCustomer, linked: false, lastVisitAt: null, version: 0 } : null;
 
 /** Runs a money operation exactly once: read the facts, apply the rule, write if nothing moved. */
 export function createSettler({ db, signals }: Context) {
@@ -33,11 +36,12 @@ export function createSettler({ db, signals }: Context) {
     return toSettlement(entry, card ?? null);
   }
 
-  async function write(posting: Posting, { alongside }: Decision) {
-    if (!alongside) return postInBatch(posting);
+  async function write(posting: Posting, { beforehand, alongside }: Decision) {
+    if (!beforehand && !alongside) return postInBatch(posting);
     return db.transaction().execute(async (trx) => {
+      await beforehand?.(trx);
       const [written] = await post(trx, [posting]);
-      if (written) await alongside(trx, posting.entry);
+      if (written) await alongside?.(trx, posting.entry);
       return written;
     });
   }
@@ -63,7 +67,7 @@ export function createSettler({ db, signals }: Context) {
       if (facts.earlier) return replay(facts.earlier, requestHash);
       try {
         const at = now();
-        const customer = found(facts.customer);
+        const customer = found(facts.customer ?? unsaved(operation));
         const decision = await operation.decide(facts, shopDay(at), at.toISOString());
         const { amountFen } = decision.movement;
         if ((operation.expectedAmountFen ?? amountFen) !== amountFen) {

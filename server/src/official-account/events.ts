@@ -1,3 +1,4 @@
+import { onMassSendReport } from '../broadcasts/results';
 import type { Db } from '../database/db';
 import type { Elements } from './envelope';
 import { onFollow, onScan, onUnfollow } from './followers';
@@ -10,4 +11,5 @@ export const eventHandlers = new Map<string, EventHandler>([
   ['subscribe', onFollow],
   ['SCAN', onScan],
   ['unsubscribe', onUnfollow],
+  ['MASSSENDJOBFINISH', onMassSendReport],
 ]);

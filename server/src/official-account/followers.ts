@@ -59,6 +59,13 @@ export async function forgetFollowers(trx: Db, shopId: string, openId?: string):
     .where('shopId', '=', shopId)
     .where('ownerOpenId', is, whom)
     .execute();
+  // Before the customers, so that one made by an order being confirmed now is cleared too.
+  await trx
+    .updateTable('orders')
+    .set({ oaOpenId: null })
+    .where('shopId', '=', shopId)
+    .where('oaOpenId', is, whom)
+    .execute();
   // In the order that charges lock customers, so the two cannot deadlock.
   const linked = trx
     .selectFrom('customers')

@@ -1,10 +1,12 @@
 import { accounts } from './accounts';
 import { backOffice } from './back-office';
+import { broadcasts } from './broadcasts';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
 import { groups } from './groups';
 import { ledger } from './ledger';
 import { officialAccount } from './official-account';
+import { orders } from './orders';
 import { sms } from './sms';
 
 /** Applied in order. A released migration never changes: add another. */
@@ -17,4 +19,6 @@ export const migrations: Record<string, string> = {
   '006-back-office': backOffice,
   '007-groups': groups,
   '008-official-account': officialAccount,
+  '009-orders': orders,
+  '010-broadcasts': broadcasts,
 };
