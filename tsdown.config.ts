@@ -2,7 +2,10 @@ import { defineConfig } from 'tsdown';
 
 // The root package's dependencies stay external; `core` is bundled in.
 export default defineConfig({
-  entry: 'server/src/carwash.ts',
+  entry: {
+    carwash: 'server/src/carwash.ts',
+    'plate-reader': 'server/src/plates/plate-reader.ts',
+  },
   outDir: 'dist/server',
   tsconfig: 'server/tsconfig.json',
   platform: 'node',

@@ -10,6 +10,7 @@ import { inbox } from './inbox';
 import { ledger } from './ledger';
 import { officialAccount } from './official-account';
 import { orders } from './orders';
+import { plates } from './plates';
 import { printers } from './printers';
 import { sms } from './sms';
 import { staff } from './staff';
@@ -22,6 +23,7 @@ export const subjects: Subject[] = [
   inbox,
   catalogue,
   customers,
+  plates,
   ledger,
   sms,
   officialAccount,

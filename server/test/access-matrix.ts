@@ -147,6 +147,7 @@ export const matrix: Record<string, Rule | Rule[]> = {
   'GET /vehicles': rule(COUNTER, (_, plate) => ({ query: { plate } })),
   'GET /customers/:id': rule(COUNTER, the('customer')),
   'GET /cards/:id': rule(COUNTER, the('card')),
+  'POST /plates/recognise': rule(['scan'], undefined, { answers: 400, afterTrial: true }),
   'POST /vehicles': [
     rule(['scan'], () => ({ body: { plate: newPlate() } })),
     rule(['customers'], (ids) => ({ body: { plate: newPlate(), customerId: ids.customer } })),

@@ -34,6 +34,8 @@ export type Call<R extends Route> = Received<R> & {
 
 export interface Api {
   on<R extends Route>(route: R, handler: (call: Call<R>) => Promise<Answer<R>>): void;
+  /** Runs when the server stops, after the last answer. */
+  onClose(release: () => Promise<void>): void;
   /** Every route served so far. */
   routes: Route[];
 }
@@ -113,6 +115,7 @@ export function createApi(app: FastifyInstance, db: Db): Api {
 
   return {
     routes,
+    onClose: (release) => void app.addHook('onClose', release),
     on(route, handler) {
       routes.push(route);
       app.route({

@@ -57,7 +57,7 @@ async function serveWebApp(app: FastifyInstance, root: string) {
     // The shop's own network is plain HTTP, and the sign-in screen may name another server.
     const directives = {
       upgradeInsecureRequests: null,
-      connectSrc: ['*'],
+      connectSrc: ['*', 'blob:'],
       imgSrc: ["'self'", 'data:', 'blob:'],
     };
     await web.register(helmet, { contentSecurityPolicy: { directives }, hsts: false });
