@@ -11,6 +11,7 @@ import * as home from './home';
 import * as inbox from './inbox';
 import * as members from './members';
 import * as printing from './printing';
+import * as scan from './scan';
 import * as staff from './staff';
 import * as texts from './texts';
 
@@ -26,6 +27,7 @@ const subjects = {
   inbox,
   members,
   printing,
+  scan,
   staff,
   texts,
 };
