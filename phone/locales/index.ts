@@ -14,6 +14,7 @@ import * as printing from './printing';
 import * as scan from './scan';
 import * as staff from './staff';
 import * as texts from './texts';
+import * as wechat from './wechat';
 
 const subjects = {
   accounts,
@@ -30,6 +31,7 @@ const subjects = {
   scan,
   staff,
   texts,
+  wechat,
 };
 
 export type Language = 'en' | 'zh';

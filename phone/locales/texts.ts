@@ -43,7 +43,8 @@ export const en = {
     resending: 'The text is on its way',
     none: 'No texts yet',
     noneDetail: 'Each card charge adds one here while usage texts are on.',
-    noneLikeThat: 'No texts with this status',
+    noneLikeThat: 'No messages with this status',
+    byWeChat: 'WeChat',
   },
   statuses: { queued: 'Sending', sent: 'Sent', failed: 'Failed', skipped: 'Skipped' },
   reasons: {
@@ -103,7 +104,8 @@ export const zh: typeof en = {
     resending: '短信正在发送',
     none: '暂无短信',
     noneDetail: '开启消费短信后，每次扣卡都会记录在这里。',
-    noneLikeThat: '没有此状态的短信',
+    noneLikeThat: '没有此状态的消息',
+    byWeChat: '微信',
   },
   statuses: { queued: '发送中', sent: '已发送', failed: '失败', skipped: '已跳过' },
   reasons: {

@@ -62,15 +62,13 @@ const sub = buttonsNamedIn(MENU_LIMITS.subNameBytes);
 export const subButtonSchema = z.discriminatedUnion('kind', [sub.link, sub.buy]);
 export type SubButton = z.output<typeof subButtonSchema>;
 
+export const topButtonSchema = z.discriminatedUnion('kind', [top.link, top.buy]);
+export const groupHeadSchema = z.object({ kind: z.literal('group'), name: top.name });
+
 /** `buy` opens the shop's own page for ordering a card. */
-export const menuButtonSchema = z.discriminatedUnion('kind', [
-  top.link,
-  top.buy,
-  z.object({
-    kind: z.literal('group'),
-    name: top.name,
-    buttons: z.array(subButtonSchema).min(1).max(MENU_LIMITS.subButtons),
-  }),
+const menuButtonSchema = z.discriminatedUnion('kind', [
+  topButtonSchema,
+  groupHeadSchema.extend({ buttons: z.array(subButtonSchema).min(1).max(MENU_LIMITS.subButtons) }),
 ]);
 export type MenuButton = z.output<typeof menuButtonSchema>;
 

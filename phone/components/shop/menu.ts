@@ -19,6 +19,7 @@ export const menu = [
   [
     { name: 'printers', icon: 'print-outline', href: '/printers', needs: 'staff' },
     { name: 'messaging', icon: 'chatbubble-outline', href: '/messaging', needs: 'settings' },
+    { name: 'officialAccount', icon: 'logo-wechat', href: '/official-account', needs: 'settings' },
     { name: 'inbox', icon: 'notifications-outline', href: '/inbox', needs: 'staff' },
   ],
 ] as const satisfies { name: string; icon: IconName; href: Href; needs: Ability }[][];

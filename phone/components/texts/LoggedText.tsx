@@ -1,5 +1,6 @@
 import { textReasons, type LoggedMessage } from '@carwash/core/api/messages';
 import { formatYuan } from '@carwash/core/money';
+import { noticeKinds } from '@carwash/core/official-account';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Button } from '@/components/Button';
@@ -9,14 +10,21 @@ import { Column, Inline } from '@/components/Layout';
 import { Text } from '@/components/Text';
 import { useShopTime } from '@/hooks/useShopTime';
 import { i18n } from '@/locales';
-import { toastFailure } from '@/services/failures';
+import { failureText, toastFailure } from '@/services/failures';
 import { useResendTextMutation } from '@/store/api/messaging';
 
 const tones = { queued: 'info', sent: 'positive', failed: 'danger', skipped: 'warning' } as const;
 
 function reasonOf({ reason }: LoggedMessage) {
   const known = textReasons.find((code) => code === reason);
-  return known ? i18n.t(`texts.reasons.${known}`) : reason;
+  if (known) return i18n.t(`texts.reasons.${known}`);
+  return reason && failureText({ code: reason, message: reason });
+}
+
+function titleOf({ channel, template, plate, phone }: LoggedMessage) {
+  const kind = [...noticeKinds, 'broadcast' as const].find((each) => each === template);
+  const notice = channel === 'oa' && kind && i18n.t(`wechat.kinds.${kind}`);
+  return [plate, phone, notice].filter(Boolean).join(' · ');
 }
 
 function announce(attempt: LoggedMessage) {
@@ -26,20 +34,21 @@ function announce(attempt: LoggedMessage) {
 }
 
 export function LoggedText({ text }: { text: LoggedMessage }) {
-  const { status, plate, phone, body, costFen, transactionId } = text;
+  const { channel, status, body, costFen, transactionId } = text;
   const { t } = useTranslation();
   const { moment } = useShopTime();
   const [resend, { isLoading }] = useResendTextMutation();
   const amount = formatYuan(costFen);
   const cost = status === 'queued' ? t('texts.log.held', { amount }) : amount;
-  const title = [plate, phone].filter(Boolean).join(' · ');
+  const title = titleOf(text);
+  const free = t(channel === 'oa' ? 'texts.log.byWeChat' : 'texts.log.free');
   return (
     <Card role="article" aria-label={title}>
       <Inline>
         <Column grow gap="xs">
           <Text variant="strong">{title}</Text>
           <Text variant="caption" tone="muted">
-            {moment(text.createdAt)} · {costFen > 0 ? cost : t('texts.log.free')}
+            {moment(text.createdAt)} · {costFen > 0 ? cost : free}
           </Text>
         </Column>
         <Chip tone={tones[status]} label={t(`texts.statuses.${status}`)} />

@@ -21,7 +21,7 @@ export function MessagingView() {
   const dispatch = useAppDispatch();
   const [status, setStatus] = useState<MessageStatus>();
   const account = useMessagingQuery();
-  const log = useMessageLogInfiniteQuery({ query: { channel: 'sms', status } });
+  const log = useMessageLogInfiniteQuery({ query: { status } });
 
   // A text that fails returns its fee, so the balance is read again along with the log.
   const sending = log.currentData?.pages[0]?.items.some((text) => text.status === 'queued');

@@ -98,6 +98,16 @@ test('none goes after the trial, and none is spent while there is no template', 
   expect(await shop.remindedAt(23, '09:00')).toEqual([]);
 });
 
+test('none goes for an abandoned shop', async () => {
+  const shop = await newShop();
+  const car = await shop.call('POST', '/vehicles', { plate: '粤B12345', insuranceDue: dayOf(30) });
+  await shop.account.link(car.customerId);
+  await shop.call('POST', '/shops/abandon');
+  await queueReminders(server.db);
+  const messages = server.db.selectFrom('messages').select('id').where('shopId', '=', shop.id);
+  expect(await messages.execute()).toEqual([]);
+});
+
 test('the daily report also goes to an owner who has linked their WeChat', async () => {
   const [shop, unlinked] = [await newShop(), await newShop()];
   await shop.member();

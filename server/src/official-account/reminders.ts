@@ -13,7 +13,8 @@ const remindingShops = (db: Db, at: Date) =>
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(['shopId', 'name', 'reminderLeadDays', 'remindedThrough'])
     .where(sql<boolean>`templates ? 'reminder'`)
-    .where(sql<boolean>`(plan = 'active' or plan = 'trial' and trial_ends_at > ${at})`);
+    .where(sql<boolean>`(plan = 'active' or plan = 'trial' and trial_ends_at > ${at})`)
+    .where(sql<boolean>`exists (select from staff where shop_id = shops.id and active)`);
 
 async function duesAhead(db: Db, shopId: string, from: Day, to: Day) {
   const dueSoon = (item: DueItem) =>

@@ -9,6 +9,7 @@ import { MemberCard } from '@/components/members/MemberCard';
 import { SavedNotice } from '@/components/members/SavedNotice';
 import { useMember } from '@/components/members/useMember';
 import { VehicleCard } from '@/components/members/VehicleCard';
+import { MemberLink } from '@/components/official-account/MemberLink';
 import { OptionGroup, OptionRow } from '@/components/OptionRow';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -67,6 +68,7 @@ function Details({ customer, vehicle }: Props) {
         subtitle={t('members.historyWhy')}
         onPress={() => router.push({ pathname: '/statement', params: { customerId } })}
       />
+      {'oaLinked' in customer && <MemberLink customer={customer} />}
     </>
   );
 }
