@@ -2,19 +2,18 @@ import { reminderStage, reminderWords, type DueItem } from '@carwash/core/notice
 import { FINAL_REMINDER_DAYS, REMINDER_CLOCK } from '@carwash/core/official-account';
 import { addDays, shopClock, shopDay, type Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
+import { isTrading } from '../accounts/trading';
 import { now } from '../clock';
 import type { Db } from '../database/db';
 import { queueNotice } from './queue';
 
-/** Shops that can send a reminder. The others keep their missed days for when they can. */
-const remindingShops = (db: Db, at: Date) =>
+/** A shop without a reminder template keeps its missed days for when it has one. */
+const remindingShops = (db: Db) =>
   db
     .selectFrom('officialAccounts')
     .innerJoin('shops', 'shops.id', 'shopId')
     .select(['shopId', 'name', 'reminderLeadDays', 'remindedThrough'])
-    .where(sql<boolean>`templates ? 'reminder'`)
-    .where(sql<boolean>`(plan = 'active' or plan = 'trial' and trial_ends_at > ${at})`)
-    .where(sql<boolean>`exists (select from staff where shop_id = shops.id and active)`);
+    .where(sql<boolean>`templates ? 'reminder'`);
 
 async function duesAhead(db: Db, shopId: string, from: Day, to: Day) {
   const dueSoon = (item: DueItem) =>
@@ -33,7 +32,7 @@ async function duesAhead(db: Db, shopId: string, from: Day, to: Day) {
 /** The record of a reminder and its notice commit together, so nothing repeats or loses one. */
 const remindShop = (db: Db, shopId: string, at: Date) =>
   db.transaction().execute(async (trx) => {
-    const shop = await remindingShops(trx, at)
+    const shop = await remindingShops(trx)
       .where('shopId', '=', shopId)
       .forNoKeyUpdate('officialAccounts')
       .executeTakeFirst();
@@ -43,7 +42,8 @@ const remindShop = (db: Db, shopId: string, at: Date) =>
     const from = remindedThrough < today ? addDays(remindedThrough, 1) : today;
     const horizon = addDays(today, Math.max(leadDays, FINAL_REMINDER_DAYS));
     const queued: string[] = [];
-    for (const dueItem of await duesAhead(trx, shopId, today, horizon)) {
+    const dues = (await isTrading(trx, shopId)) ? await duesAhead(trx, shopId, today, horizon) : [];
+    for (const dueItem of dues) {
       const { vehicleId, customerId, item, due } = dueItem;
       const stage = reminderStage(due, leadDays, { from, today });
       if (!stage) continue;
@@ -73,7 +73,7 @@ const remindShop = (db: Db, shopId: string, at: Date) =>
 export async function queueReminders(db: Db): Promise<string[]> {
   const at = now();
   const queued: string[] = [];
-  for (const { shopId } of await remindingShops(db, at).execute()) {
+  for (const { shopId } of await remindingShops(db).execute()) {
     queued.push(...(await remindShop(db, shopId, at)));
   }
   return queued;
@@ -83,7 +83,7 @@ export async function queueReminders(db: Db): Promise<string[]> {
 export async function queueRemindersIfDue(db: Db, stopping?: AbortSignal): Promise<void> {
   const at = now();
   if (shopClock(at) < REMINDER_CLOCK) return;
-  const waiting = remindingShops(db, at).where('remindedThrough', '<', shopDay(at));
+  const waiting = remindingShops(db).where('remindedThrough', '<', shopDay(at));
   for (const { shopId } of await waiting.execute()) {
     if (!stopping?.aborted) await remindShop(db, shopId, at);
   }
