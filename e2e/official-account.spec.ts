@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import sharp from 'sharp';
 import { addDays, shopDay } from '../core/src/shop-time';
 import { startStandInWeChat, type StandInWeChat } from '../server/src/demo/wechat';
 import type { StandInAccount } from '../server/src/demo/wechat/account';
@@ -141,6 +142,16 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await fill(page, 'Days ahead', '45');
   await save(page);
   await expect(page.getByText('45 and 7 days before')).toBeVisible();
+
+  await button(page, /Banner/).click();
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Choose a picture').click();
+  const picture = sharp({ create: { width: 1600, height: 800, channels: 3, background: 'teal' } });
+  const buffer = await picture.png().toBuffer();
+  await (await choosing).setFiles({ name: 'banner.png', mimeType: 'image/png', buffer });
+  await expect(page.getByRole('img', { name: 'Banner' })).toHaveJSProperty('naturalWidth', 1080);
+  await look(page, 'banner');
+  await button(page, 'Close').click();
 
   await button(page, /^Menu/).click();
   await button(page, 'Add “Buy a card”').click();

@@ -9,10 +9,11 @@ import { Notice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { useMay } from '@/hooks/useMay';
+import { BannerSheet } from './BannerSheet';
 import { OwnerLink } from './OwnerLink';
 import { LeadDaysSheet, WelcomeSheet } from './SettingSheets';
 
-function Pages({ account: { menu, welcomeText } }: { account: OfficialAccount }) {
+function Pages({ account: { menu, welcomeText, bannerPath } }: { account: OfficialAccount }) {
   const { t } = useTranslation();
   const [open, setOpen] = useState<'welcome' | 'banner'>();
   const close = () => setOpen(undefined);
@@ -31,8 +32,15 @@ function Pages({ account: { menu, welcomeText } }: { account: OfficialAccount })
           subtitle={t(welcomeText ? 'wechat.welcome.set' : 'wechat.notSet')}
           onPress={() => setOpen('welcome')}
         />
+        <Row
+          icon="image-outline"
+          title={t('wechat.banner.title')}
+          subtitle={t(bannerPath ? 'wechat.banner.set' : 'wechat.notSet')}
+          onPress={() => setOpen('banner')}
+        />
       </RowGroup>
       {open === 'welcome' && <WelcomeSheet text={welcomeText} onClose={close} />}
+      {open === 'banner' && <BannerSheet path={bannerPath} onClose={close} />}
     </Section>
   );
 }

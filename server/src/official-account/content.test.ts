@@ -1,8 +1,17 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import sharp from 'sharp';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { forThisTest } from '../../test/backups';
+import { createTestDatabase } from '../../test/database';
+import { runCommand } from '../../test/process';
 import { startTestServer } from '../../test/server';
-import { newShop } from '../../test/shop';
+import { newShop, sender } from '../../test/shop';
 import { bindAccount } from '../../test/wechat';
 import { startStandInWeChat } from '../demo/wechat';
+import { startServer } from '../server';
+import { readSettings } from '../settings';
 
 const wechat = await startStandInWeChat();
 const server = await startTestServer(wechat.env);
@@ -54,3 +63,39 @@ it('counts the welcome text in bytes', async () => {
   expect((await save('欢'.repeat(600))).status).toBe(200);
   expect((await save('😀'.repeat(451))).body.fields.welcomeText.code).toBe('too_many_bytes');
 });
+
+it('serves the banner small, upright and without its metadata, also from a backup', async () => {
+  async function upload(bytes: Buffer) {
+    const body = new FormData();
+    body.append('photo', new Blob([new Uint8Array(bytes)]), 'banner.jpg');
+    const sent = { method: 'PUT', body, headers: { authorization: `Bearer ${shop.token}` } };
+    return (await fetch(`${server.url}/api/official-account/banner`, sent)).json();
+  }
+  const sideways = sharp({ create: { width: 1000, height: 3000, channels: 3, background: 'red' } });
+  const { bannerPath } = await upload(
+    await sideways.withMetadata({ orientation: 6 }).jpeg().toBuffer(),
+  );
+  const bytesAt = async (url: string) => Buffer.from(await (await fetch(url)).arrayBuffer());
+  const jpeg = await bytesAt(server.url + bannerPath);
+  const served = await sharp(jpeg).metadata();
+  expect(served).toMatchObject({ format: 'jpeg', width: 1080, height: 360 });
+  expect(served.exif).toBeUndefined();
+
+  const file = path.join(tmpdir(), `carwash-test-${shop.id}.backup`);
+  onTestFinished(() => rm(file, { force: true }));
+  const env = { ...(await forThisTest(createTestDatabase())), ...wechat.env };
+  await runCommand(server.env, 'backup', file);
+  expect(await runCommand(env, 'restore', file)).toMatchObject({ code: 0 });
+  const restored = await startServer(readSettings(env));
+  onTestFinished(restored.close);
+  expect(await bytesAt(restored.url + bannerPath)).toEqual(jpeg);
+  const { status } = await sender(restored.url, shop.token)('PUT', '/official-account/menu', {
+    menu: [],
+  });
+  expect(status, 'the secrets open again').toBe(200);
+
+  const drawing = '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>';
+  expect((await upload(Buffer.from(drawing))).fields.photo.code).toBe('bad_picture');
+  await shop.call('DELETE', '/official-account/banner');
+  expect((await fetch(server.url + bannerPath)).status).toBe(404);
+}, 120_000);

@@ -1,6 +1,7 @@
 import { startSender } from '../sms/sender';
 import type { Subject } from '../subject';
 import { repeat } from '../worker';
+import { bannerRoutes } from './banner';
 import { bindingRoutes } from './binding';
 import { callbackRoutes } from './callback';
 import { contentRoutes } from './content';
@@ -19,6 +20,7 @@ export const officialAccount: Subject = {
     callbackRoutes(api, context);
     linkRoutes(api, context);
     contentRoutes(api, context);
+    bannerRoutes(api, context);
   },
   workers(context) {
     const { db, log } = context;

@@ -1,0 +1,47 @@
+import { getBanner, removeBanner, setBanner } from '@carwash/core/api/official-account';
+import { BANNER_LONG_SIDE, MAX_BANNER_BYTES } from '@carwash/core/official-account';
+import { found } from '@carwash/core/refusals';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import { readUpload } from '../http/upload';
+import { newId } from '../ids';
+import { describeAccount } from './account';
+
+/** Only the pixels are kept, so the public file carries no location or other metadata. */
+async function asBanner(file: Buffer): Promise<Buffer> {
+  const { openPicture } = await import('../plates/reader/picture');
+  const { default: sharp } = await import('sharp');
+  const { rgb, width, height } = await openPicture(file);
+  return sharp(rgb, { raw: { width, height, channels: 3 } })
+    .resize(BANNER_LONG_SIDE, BANNER_LONG_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .jpeg()
+    .toBuffer();
+}
+
+export function bannerRoutes(api: Api, context: Context): void {
+  const { db } = context;
+
+  api.on(setBanner, async ({ caller: { shop }, request }) => {
+    const jpeg = await asBanner(await readUpload(request, setBanner.upload, MAX_BANNER_BYTES));
+    const banner = { id: newId(), jpeg };
+    await db
+      .insertInto('oaBanners')
+      .values({ shopId: shop.id, ...banner })
+      .onConflict((conflict) => conflict.column('shopId').doUpdateSet(banner))
+      .execute();
+    return describeAccount(context, shop.id);
+  });
+
+  api.on(removeBanner, async ({ caller }) => {
+    await db.deleteFrom('oaBanners').where('shopId', '=', caller.shop.id).execute();
+  });
+
+  api.on(getBanner, async ({ params, reply }) => {
+    const banner = await db
+      .selectFrom('oaBanners')
+      .select('jpeg')
+      .where('shopId', '=', params.shopId)
+      .executeTakeFirst();
+    await reply.type('image/jpeg').send(found(banner).jpeg);
+  });
+}
