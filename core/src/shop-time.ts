@@ -16,6 +16,14 @@ export const shopDay = (instant: Date | string): Day => wallClock(instant).slice
 /** `HH:mm` on the shop's clock. */
 export const shopClock = (instant: Date | string): string => wallClock(instant).slice(11, 16);
 
+/** Reads `8:00`, `8：00`, `8.00` and `0800` as `08:00`. */
+export const readClock = (typed: string): string =>
+  typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/^(\d{1,2})[:.]?(\d{2})$/, '$1:$2')
+    .padStart(5, '0');
+
 /** The instant at which the shop's clock shows `clock` on `day`. */
 export const shopInstant = (day: Day, clock = '00:00'): Date =>
   new Date(`${day}T${clock}:00${SHOP_OFFSET}`);

@@ -1,4 +1,5 @@
 import { editDailyReport, type DailyReportSettings } from '@carwash/core/api/analytics';
+import { readClock } from '@carwash/core/shop-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '@/components/Field';
@@ -11,21 +12,13 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { toastFailure } from '@/services/failures';
 import { useDailyReportQuery, useEditDailyReportMutation } from '@/store/api/analytics';
 
-/** Reads `8:00`, `8：00`, `8.00` and `0800` as `08:00`. */
-const asClockTime = (typed: string) =>
-  typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/^(\d{1,2})[:.]?(\d{2})$/, '$1:$2')
-    .padStart(5, '0');
-
 function TimeSheet({ time, onClose }: Pick<DailyReportSettings, 'time'> & { onClose: () => void }) {
   const { t } = useTranslation();
   const [edit] = useEditDailyReportMutation();
   const form = useApiForm({
     schema: editDailyReport.body,
     defaults: { time },
-    toBody: (values) => ({ time: asClockTime(values.time) }),
+    toBody: (values) => ({ time: readClock(values.time) }),
     send: (body) => edit({ body }).unwrap(),
     onSaved: onClose,
   });

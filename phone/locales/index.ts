@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import * as accounts from './accounts';
 import * as activity from './activity';
 import * as analytics from './analytics';
+import * as broadcasts from './broadcasts';
 import * as catalogue from './catalogue';
 import * as common from './common';
 import * as counter from './counter';
@@ -10,6 +11,7 @@ import * as errors from './errors';
 import * as home from './home';
 import * as inbox from './inbox';
 import * as members from './members';
+import * as orders from './orders';
 import * as printing from './printing';
 import * as scan from './scan';
 import * as staff from './staff';
@@ -20,6 +22,7 @@ const subjects = {
   accounts,
   activity,
   analytics,
+  broadcasts,
   catalogue,
   common,
   counter,
@@ -27,6 +30,7 @@ const subjects = {
   home,
   inbox,
   members,
+  orders,
   printing,
   scan,
   staff,

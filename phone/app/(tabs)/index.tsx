@@ -10,6 +10,7 @@ import { TrialMeter } from '@/components/home/TrialMeter';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { Loaded } from '@/components/Loaded';
 import { Notice } from '@/components/Notice';
+import { OrdersWaiting } from '@/components/orders/OrdersWaiting';
 import { Row, RowGroup } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { useMay } from '@/hooks/useMay';
@@ -57,6 +58,7 @@ export default function HomeTab() {
         {(today) => (
           <>
             <Banners today={today} />
+            <OrdersWaiting count={today.pendingOrders} />
             {!!today.trialDaysLeft && <TrialMeter daysLeft={today.trialDaysLeft} />}
             <FirstSteps remaining={today.firstSteps} />
             <Figures today={today} />

@@ -7,6 +7,7 @@ export const menu = [
   [
     { name: 'services', icon: 'water-outline', href: '/services', needs: 'owner' },
     { name: 'products', icon: 'card-outline', href: '/products', needs: 'owner' },
+    { name: 'orders', icon: 'bag-handle-outline', href: '/orders', needs: 'issue' },
   ],
   [
     { name: 'staff', icon: 'people-outline', href: '/staff', needs: 'owner' },

@@ -1,7 +1,7 @@
 import * as routes from '@carwash/core/api/ledger';
 import { api, read, write, type Tag } from '@/store/api';
 
-const moved: Tag[] = ['Customer', 'Transaction', 'Home', 'Analytics', 'Messaging'];
+export const moved: Tag[] = ['Customer', 'Transaction', 'Home', 'Analytics', 'Messaging'];
 
 // The catalogue is read again too, since a refusal may mean that a price has changed.
 export const {
