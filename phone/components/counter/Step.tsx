@@ -44,7 +44,7 @@ export function StepLoader<Data>({ query, children, ...heading }: LoaderProps<Da
 }
 
 interface StepProps extends Heading {
-  call: MoneyCall<Settlement>;
+  call: Omit<MoneyCall, 'run'>;
   bar?: Omit<ComponentProps<typeof AmountBar>, 'busy'>;
   /** Stays in view above the bar: what pressing it will leave, or why it cannot be pressed. */
   outlook?: ReactNode;
