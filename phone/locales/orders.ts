@@ -28,7 +28,10 @@ export const en = {
   unrecognised: 'The order’s phone is not on this record',
   unrecognisedDetail: 'Check who is paying. If the car was sold, move it to its new owner first.',
   confirm: 'Confirm payment',
-  forestalled: 'This phone recorded nothing. Return any payment that you have just taken.',
+  forestalled: {
+    confirmed: 'This phone recorded nothing. Check that the customer has not paid twice.',
+    cancelled: 'This phone recorded nothing. If they have paid, issue the card at the counter.',
+  },
   cancel: 'Cancel order',
   cancelTitle: 'Cancel this order?',
   cancelDetail: 'No card is issued. The customer sees it as cancelled, and can order again.',
@@ -64,7 +67,10 @@ export const zh: typeof en = {
   unrecognised: '订单手机号与该客户资料不符',
   unrecognisedDetail: '请核实付款人。如车辆已过户，请先把车辆转给新车主。',
   confirm: '确认收款',
-  forestalled: '本机未产生任何记录。如刚刚已收款，请退还。',
+  forestalled: {
+    confirmed: '本机未产生任何记录。请确认客户没有重复付款。',
+    cancelled: '本机未产生任何记录。如客户已付款，请直接为其办卡。',
+  },
   cancel: '取消订单',
   cancelTitle: '取消此订单？',
   cancelDetail: '不会开卡。客户将看到订单已取消，可以重新下单。',

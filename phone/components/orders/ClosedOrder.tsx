@@ -35,13 +35,14 @@ interface Props {
 export function ClosedOrder({ order, forestalled }: Props) {
   const { t } = useTranslation();
   const { transactionId } = order;
+  const outcome = transactionId ? 'confirmed' : 'cancelled';
   return (
     <>
       {forestalled && (
         <Notice
           tone="danger"
-          title={t(`errors.failures.order_${transactionId ? 'confirmed' : 'cancelled'}`)}
-          detail={t('orders.forestalled')}
+          title={t(`errors.failures.order_${outcome}`)}
+          detail={t(`orders.forestalled.${outcome}`)}
         />
       )}
       <OrderCard order={order} />

@@ -71,6 +71,16 @@ it('is scheduled once when asked twice, and can be cancelled until it goes', asy
   expect([shop.account.massSends, await shop.log()]).toEqual([[], []]);
 });
 
+it('sends one copy when asked again to send now, but keeps two chosen times apart', async () => {
+  const shop = await newShop();
+  const groupIds = [await shop.pair()];
+  const { id } = await shop.schedule(groupIds);
+  await after(MINUTE_MS);
+  expect((await shop.schedule(groupIds)).id).toBe(id);
+  await shop.expectLatest({ id, delivered: 2 });
+  expect((await shop.schedule(groupIds, { sendAt: later(MINUTE_MS) })).id).not.toBe(id);
+});
+
 it.each([
   [{ sendAt: '2020-01-01T00:00:00+08:00' }, { sendAt: { code: 'in_the_past' } }],
   [{ sendAt: '9999-01-01T00:00:00Z' }, { sendAt: { code: 'bad_date' } }],

@@ -25,13 +25,13 @@ const shopBroadcasts = (db: Db, shopId: string) =>
 type Terms = Pick<BroadcastRow, 'groupIds' | 'content'> & { sendAt: Date };
 
 /** A phone that lost the answer asks again, and must not get a second broadcast. */
-const alreadyScheduled = (trx: Db, shopId: string, { groupIds, content, sendAt }: Terms) =>
+const alreadyScheduled = (trx: Db, shopId: string, terms: Terms, earlierByMs: number) =>
   shopBroadcasts(trx, shopId)
     .where('status', 'in', ['scheduled', 'sending', 'sent'])
-    .where('content', '=', content)
-    .where(sql<boolean>`group_ids = ${groupIds}`)
-    .where('sendAt', '>', new Date(sendAt.getTime() - SAME_WITHIN_MS).toISOString())
-    .where('sendAt', '<', new Date(sendAt.getTime() + SAME_WITHIN_MS).toISOString())
+    .where('content', '=', terms.content)
+    .where(sql<boolean>`group_ids = ${terms.groupIds}`)
+    .where('sendAt', '>=', new Date(terms.sendAt.getTime() - earlierByMs).toISOString())
+    .where('sendAt', '<=', terms.sendAt.toISOString())
     .executeTakeFirst();
 
 const logged = (action: string, { groupNames, content }: BroadcastRow) => ({
@@ -54,22 +54,23 @@ export function broadcastRoutes(api: Api, context: Context): void {
 
   api.on(routes.addBroadcast, async ({ caller: { staff }, body }) => {
     const { shopId } = staff;
-    const createdAt = now();
-    const sendAt = body.sendAt ? new Date(body.sendAt) : createdAt;
-    if (sendAt.getTime() < createdAt.getTime() - GRACE_MS) {
+    const chosenTime = body.sendAt ? new Date(body.sendAt) : null;
+    if (chosenTime && chosenTime.getTime() < now().getTime() - GRACE_MS) {
       throw new Refusal('invalid', { fields: { sendAt: { code: 'in_the_past' } } });
     }
-    const terms = { groupIds: [...new Set(body.groupIds)].sort(), content: body.content, sendAt };
-    await requireGroups(db, shopId, terms.groupIds);
+    const groupIds = [...new Set(body.groupIds)].sort();
+    await requireGroups(db, shopId, groupIds);
     await requireAccount(context, shopId);
     const groups = await shopGroups(db, shopId)
-      .where('id', 'in', terms.groupIds)
+      .where('id', 'in', groupIds)
       .orderBy('seq')
       .execute();
 
     return db.transaction().execute(async (trx) => {
       await takeTurn(trx, `scheduling ${shopId}`);
-      const earlier = await alreadyScheduled(trx, shopId, terms);
+      const createdAt = now();
+      const terms = { groupIds, content: body.content, sendAt: chosenTime ?? createdAt };
+      const earlier = await alreadyScheduled(trx, shopId, terms, chosenTime ? 0 : SAME_WITHIN_MS);
       if (earlier) return earlier;
       const groupNames = groups.map(({ name }) => name);
       const broadcast = await trx

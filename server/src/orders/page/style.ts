@@ -2,7 +2,7 @@
 export const STYLE = `
 * { box-sizing: border-box; margin: 0; min-width: 0; }
 body { background: #f9f9f9; color: #1a1a1a; overflow-wrap: break-word; word-break: break-word;
-  font: 16px/1.45 system-ui, -apple-system, 'PingFang SC', sans-serif; }
+  font: 16px/1.45 -apple-system, Roboto, 'PingFang SC', system-ui, sans-serif; }
 main { max-width: 560px; margin: 0 auto; padding: 20px 20px 32px; }
 main > * + *, form > * + * { margin-top: 16px; }
 h1 { font-size: 28px; line-height: 1.25; font-weight: 800; }

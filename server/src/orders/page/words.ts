@@ -26,7 +26,7 @@ const zh = {
   problems: {
     productId: '请选择一种在售的会员卡',
     plate: '请输入车牌号，只含汉字、字母和数字，如 粤B12345',
-    phone: '请输入由数字组成的手机号，如 138 0013 8000',
+    phone: '请输入由数字组成的手机号，如 13800138000',
   },
   refusals: {
     closed: '门店暂不接受在线订单，请到店咨询。',
@@ -64,7 +64,7 @@ const en: Words = {
   problems: {
     productId: 'Choose one of the cards on sale',
     plate: 'Enter a plate in letters, digits and Chinese characters, such as 粤B12345',
-    phone: 'Enter a phone number in digits, such as 138 0013 8000',
+    phone: 'Enter a phone number in digits, such as 13800138000',
   },
   refusals: {
     closed: 'The shop is not taking orders here at present. Please ask at the shop.',
