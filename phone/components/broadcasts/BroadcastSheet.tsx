@@ -6,7 +6,7 @@ import { ChoiceField, DateField, Field, useField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { Labelled } from '@/components/Labelled';
 import { Loaded } from '@/components/Loaded';
-import { OptionRow } from '@/components/OptionRow';
+import { GroupTicks } from '@/components/members/GroupTicks';
 import { useApiForm, type ApiForm } from '@/hooks/useApiForm';
 import { useAddBroadcastMutation } from '@/store/api/broadcasts';
 import { useGroupsQuery } from '@/store/api/groups';
@@ -30,28 +30,17 @@ function toBody({ groupIds, content, later, date, sendAt }: Values) {
   return { ...message, sendAt: shopInstant(onDay, atTime).toISOString() };
 }
 
-function GroupChoice({ form }: { form: ApiForm<Values> }) {
+function GroupsField({ form }: { form: ApiForm<Values> }) {
   const { t } = useTranslation();
   const query = useGroupsQuery();
   const { onChange, error } = useField(form, 'groupIds');
-  const chosen = form.values.groupIds;
-  const toggle = (id: string) =>
-    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   const hint = query.currentData?.length === 0 ? t('broadcasts.noGroups') : undefined;
   return (
     <Labelled label={t('broadcasts.groups')} error={hint ? undefined : error} hint={hint}>
       <Loaded query={query} skeleton={[60]}>
-        {(groups) =>
-          groups.map(({ id, name }) => (
-            <OptionRow
-              key={id}
-              multiple
-              title={name}
-              selected={chosen.includes(id)}
-              onPress={() => toggle(id)}
-            />
-          ))
-        }
+        {(groups) => (
+          <GroupTicks groups={groups} chosen={form.values.groupIds} onChange={onChange} />
+        )}
       </Loaded>
     </Labelled>
   );
@@ -82,7 +71,7 @@ export function BroadcastSheet({ onClose }: { onClose: () => void }) {
       submitLabel={t(later ? 'broadcasts.schedule' : 'broadcasts.send')}
       onClose={onClose}
     >
-      <GroupChoice form={form} />
+      <GroupsField form={form} />
       {groupIds.length > 0 && (
         <Audience groupIds={groupIds} date={later ? day.safeParse(date).data : undefined} />
       )}

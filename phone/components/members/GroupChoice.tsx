@@ -5,13 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
-import { Column } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
-import { OptionRow } from '@/components/OptionRow';
 import { Row } from '@/components/Row';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useEditCustomerMutation } from '@/store/api/customers';
 import { useGroupsQuery } from '@/store/api/groups';
+import { GroupTicks } from './GroupTicks';
 
 interface SheetProps {
   customer: CustomerDetail;
@@ -33,22 +32,9 @@ function ChoiceSheet({ customer, groups, onClose }: SheetProps) {
     onSaved: onClose,
   });
   const { onChange } = useField(form, 'groupIds');
-  const chosen = form.values.groupIds;
-  const toggle = (id: string) =>
-    onChange(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
   return (
     <FormSheet title={t('members.groups.title')} form={form} onClose={onClose}>
-      <Column gap="sm">
-        {groups.map(({ id, name }) => (
-          <OptionRow
-            key={id}
-            multiple
-            title={name}
-            selected={chosen.includes(id)}
-            onPress={() => toggle(id)}
-          />
-        ))}
-      </Column>
+      <GroupTicks groups={groups} chosen={form.values.groupIds} onChange={onChange} />
     </FormSheet>
   );
 }
