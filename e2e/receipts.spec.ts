@@ -50,6 +50,37 @@ test('a wash prints once when the switch is on, and copies are marked', async ({
   await screenshot(page, 'statement-reprint');
 });
 
+test("a top-up on the way to a wash prints, on the shop's first printer", async ({
+  page,
+  shop,
+}) => {
+  const counter = await stockCounter(shop);
+  await counter.sellStored(2000);
+  await counter.addProduct({ type: 'stored', name: 'Larger card', priceFen: 20_000 });
+  const first = await shop.call('POST', '/printers', { kind: 'system', widthMm: 80 });
+  await shop.call('POST', '/printers', networkPrinter);
+  async function topUp() {
+    await page.getByRole('radio', { name: /Larger card/ }).click();
+    await bar(page, 'Top up').click();
+    await expect(bar(page, 'Redeem')).toBeEnabled();
+  }
+  await counter.open(page, 'wash');
+  await button(page, 'Top up').click();
+  await topUp();
+  await expect(printed(page)).toContainText('卡内余额220.00元');
+
+  await shop.call('DELETE', `/printers/${first.id}`);
+  await shop.call('POST', `/transactions/${(await counter.recorded('topup'))[0].id}/reverse`, {
+    note: 'Again',
+  });
+  await page.reload();
+  await button(page, 'Top up').click();
+  await topUp();
+  await expect(page.getByText('Saved, but the receipt did not print')).toBeVisible();
+  await expect(page.getByText('Reprint')).toBeVisible();
+  await screenshot(page, 'top-up-not-printed');
+});
+
 test('a printer is added, edited, tried and removed', async ({ page, shop }) => {
   await openAs(page, shop.token, '/printers');
   await button(page, 'Add printer').click();

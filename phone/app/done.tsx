@@ -6,9 +6,10 @@ import { Button } from '@/components/Button';
 import { Receipt } from '@/components/counter/Receipt';
 import { TextOutcome } from '@/components/counter/TextOutcome';
 import { Icon } from '@/components/Icon';
-import { Column } from '@/components/Layout';
+import { Column, Inline } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
-import { SalePrinting } from '@/components/printing/SalePrinting';
+import { isWash, SalePrinting } from '@/components/printing/SalePrinting';
+import { WashSwitch } from '@/components/printing/WashSwitch';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
@@ -41,10 +42,10 @@ export default function Done() {
         }
       : { label: t('counter.viewMember'), onPress: () => goBack(`/customers/${customerId}`) };
   const footer = (
-    <Column gap="sm">
-      {transaction && <Button variant="outline" {...next} />}
-      <Button variant="black" label={t('common.goHome')} onPress={goHome} />
-    </Column>
+    <Inline gap="sm">
+      {transaction && <Button variant="outline" style={styles.way} {...next} />}
+      <Button variant="black" style={styles.way} label={t('common.goHome')} onPress={goHome} />
+    </Inline>
   );
 
   // The money has moved even if the receipt cannot be loaded, so the tick does not wait for it.
@@ -68,6 +69,7 @@ export default function Done() {
             {loaded.text && <TextOutcome {...loaded.text} />}
             <SalePrinting key={loaded.id} transaction={loaded} />
             <Receipt transaction={loaded} />
+            {isWash(loaded) && <WashSwitch />}
           </>
         )}
       </Loaded>
@@ -77,6 +79,7 @@ export default function Done() {
 
 const styles = StyleSheet.create({
   head: { alignItems: 'center', paddingTop: space.xl },
+  way: { flex: 1, paddingHorizontal: space.sm },
   disc: {
     width: 72,
     height: 72,

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 import { Sale } from '@/components/counter/Sale';
 import { showDone } from '@/components/counter/Step';
+import { usePrintInPassing } from '@/components/printing/usePrintInPassing';
 import { goBack } from '@/services/navigation';
 
 export default function TopUp() {
@@ -21,9 +22,12 @@ export default function TopUp() {
     from?: 'wash';
   }>();
 
+  const print = usePrintInPassing();
+
   function onSold(sold: Settlement) {
     if (from !== 'wash') return showDone(sold, vehicleId);
     toast.success(t('counter.toppedUp', { amount: formatYuan(sold.transaction.amountFen) }));
+    void print(sold.transaction);
     goBack({ pathname: '/wash', params: { customerId, vehicleId } });
   }
 

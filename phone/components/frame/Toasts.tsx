@@ -34,6 +34,12 @@ export function Toasts() {
       toastOptions={{
         style: { backgroundColor: colors.sheetField, borderRadius: radii.group },
         titleStyle: { ...typography.label, color: colors.white },
+        actionButtonStyle: {
+          minHeight: sizes.touch,
+          justifyContent: 'center',
+          backgroundColor: colors.lime,
+        },
+        actionButtonTextStyle: { ...typography.label, color: colors.ink },
       }}
     />
   );

@@ -9,7 +9,8 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { printingStarted } from '@/store/slices/device';
 import { PrintButton } from './PrintButton';
 import { useChosenPrinter, usePrinting } from './usePrinting';
-import { WashSwitch } from './WashSwitch';
+
+export const isWash = ({ kind }: Transaction) => kind === 'redeem' || kind === 'cash_wash';
 
 /** Prints a transaction that was just saved, once, and then offers copies. */
 export function SalePrinting({ transaction }: { transaction: Transaction }) {
@@ -21,8 +22,7 @@ export function SalePrinting({ transaction }: { transaction: Transaction }) {
   const { state, print } = usePrinting(printer);
 
   const tried = !!printedIds?.includes(transaction.id);
-  const wash = transaction.kind === 'redeem' || transaction.kind === 'cash_wash';
-  const wanted = printerId !== null && (!wash || !!printsWashes);
+  const wanted = printerId !== null && (!isWash(transaction) || !!printsWashes);
   const due = wanted && !tried && !!printer && !isFetching;
 
   function send() {
@@ -44,14 +44,11 @@ export function SalePrinting({ transaction }: { transaction: Transaction }) {
   }
   if (!printer) return null;
   return (
-    <>
-      <PrintButton
-        label={t(tried ? 'printing.reprint' : 'printing.print')}
-        state={state}
-        faultTitle={t('printing.savedNotPrinted')}
-        onPress={send}
-      />
-      {wash && <WashSwitch />}
-    </>
+    <PrintButton
+      label={t(tried ? 'printing.reprint' : 'printing.print')}
+      state={state}
+      faultTitle={t('printing.savedNotPrinted')}
+      onPress={send}
+    />
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Row';
 import { Toggle } from '@/components/Toggle';
+import { usePrintersQuery } from '@/store/api/printers';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { washPrintingSwitched } from '@/store/slices/device';
 
@@ -8,6 +9,8 @@ export function WashSwitch() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const printsWashes = useAppSelector((state) => !!state.device.printsWashes);
+  const { currentData: printers } = usePrintersQuery();
+  if (!printers?.length) return null;
   return (
     <RowGroup>
       <Toggle

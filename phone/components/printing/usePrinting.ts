@@ -11,7 +11,8 @@ export type PrintState = 'idle' | 'printing' | 'sent' | Fault;
 export function useChosenPrinter(printers: Printer[]): Printer | undefined {
   const chosenId = useAppSelector((state) => state.device.printerId);
   if (chosenId === null) return undefined;
-  return printers.find(({ id }) => id === chosenId) ?? printers[0];
+  // The list is newest first, and adding a printer must not redirect other phones' receipts.
+  return printers.find(({ id }) => id === chosenId) ?? printers.at(-1);
 }
 
 export function usePrinting(printer: Printer | undefined) {
