@@ -37,7 +37,7 @@ test('the four subjects show the figures of the chosen range', async ({ page, sh
   await expect(line(page, 'Cards active now')).toContainText('1');
   await screenshot(page, 'analytics-cards');
   await choose('Staff');
-  await expect(page.getByText('Redemptions 2 · Cards issued 1')).toBeVisible();
+  await expect(page.getByText('Redemptions 2 Cards issued 1')).toBeVisible();
   await screenshot(page, 'analytics-staff');
 });
 

@@ -12,6 +12,7 @@ export const en = {
     to: 'To',
   },
   chart: {
+    empty: 'Nothing in this range',
     daily: 'Each bar is one day',
     grouped: 'Each bar is up to {{days}} days',
   },
@@ -25,10 +26,15 @@ export const en = {
     net: 'Net income',
   },
   customers: { added: 'New members', total: 'Members at the end: {{total}}' },
-  cards: { issued: 'Cards issued', active: 'Cards active now', used: 'Card washes' },
+  cards: {
+    issued: 'Cards issued',
+    active: 'Cards active now',
+    used: 'Card washes',
+    overTime: 'Issued and used',
+  },
   staff: {
     leaders: 'Highest revenue',
-    work: 'Redemptions {{redemptions}} · Cards issued {{issues}}',
+    work: 'Redemptions {{redemptions}}\nCards issued {{issues}}',
   },
   expenses: {
     title: 'Expenses',
@@ -68,6 +74,7 @@ export const zh: typeof en = {
     to: '结束日期',
   },
   chart: {
+    empty: '这段时间没有记录',
     daily: '每根柱为 1 天',
     grouped: '每根柱最多 {{days}} 天',
   },
@@ -81,7 +88,7 @@ export const zh: typeof en = {
     net: '结余',
   },
   customers: { added: '新增会员', total: '期末会员总数：{{total}}' },
-  cards: { issued: '办卡数', active: '当前有效卡', used: '扣卡洗车' },
+  cards: { issued: '办卡数', active: '当前有效卡', used: '刷卡洗车', overTime: '办卡与刷卡走势' },
   staff: { leaders: '营收排行', work: '扣卡 {{redemptions}} 次 · 办卡 {{issues}} 张' },
   expenses: {
     title: '支出',

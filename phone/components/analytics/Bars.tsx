@@ -8,6 +8,8 @@ const HEIGHT = 150;
 const WIDEST_BAR = 36;
 const DIGIT_WIDTH = 8;
 
+const tick = (value: number | string) => Number(value).toLocaleString('en');
+
 interface Props {
   /** What the chart shows, for a screen reader. */
   label: string;
@@ -19,7 +21,7 @@ interface Props {
 export function Bars({ label, groups }: Props) {
   const [fullWidth, setFullWidth] = useState(0);
   const { step, above, below } = axisFor(groups.flatMap(({ bars }) => bars.map((b) => b.value)));
-  const axisWidth = (String(step * Math.max(above, below)).length + 1) * DIGIT_WIDTH;
+  const axisWidth = (tick(step * Math.max(above, below)).length + 1) * DIGIT_WIDTH + space.xs;
   const width = fullWidth - axisWidth;
   const slot = width / groups.length;
   const barsInGroup = groups[0]?.bars.length ?? 1;
@@ -61,8 +63,11 @@ export function Bars({ label, groups }: Props) {
           endSpacing={0}
           barBorderRadius={Math.min(space.xs, barWidth / 2)}
           yAxisLabelWidth={axisWidth}
+          yAxisExtraHeight={typography.caption.lineHeight}
           yAxisThickness={0}
+          formatYLabel={tick}
           yAxisTextStyle={styles.axis}
+          yAxisLabelContainerStyle={styles.tick}
           xAxisLabelTextStyle={styles.axis}
           xAxisColor={colors.outline}
           rulesType="solid"
@@ -77,5 +82,6 @@ export function Bars({ label, groups }: Props) {
 
 const styles = StyleSheet.create({
   frame: { minHeight: HEIGHT, overflow: 'hidden' },
+  tick: { justifyContent: 'flex-end', paddingRight: space.sm },
   axis: { ...typography.caption, color: colors.muted },
 });

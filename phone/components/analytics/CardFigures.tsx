@@ -4,6 +4,7 @@ import { Card } from '@/components/Card';
 import { FigureCard } from '@/components/FigureCard';
 import { Inline } from '@/components/Layout';
 import { Loaded } from '@/components/Loaded';
+import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { useCardAnalyticsQuery } from '@/store/api/analytics';
 import { DayChart } from './DayChart';
@@ -27,7 +28,9 @@ export function CardFigures({ range }: { range: DayRange }) {
             <FigureCard compact icon="water-outline" label={names.used} value={String(used)} />
           </Inline>
           <Card>
-            <ValueRow total label={t('analytics.cards.active')} value={String(active)} />
+            <Text variant="label" tone="muted">
+              {t('analytics.cards.overTime')}
+            </Text>
             <DayChart
               days={days}
               series={[
@@ -35,6 +38,9 @@ export function CardFigures({ range }: { range: DayRange }) {
                 { name: names.used, of: (day) => day.used },
               ]}
             />
+          </Card>
+          <Card>
+            <ValueRow total label={t('analytics.cards.active')} value={String(active)} />
           </Card>
         </>
       )}

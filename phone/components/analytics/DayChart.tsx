@@ -29,6 +29,9 @@ export function DayChart<Figures extends { date: Day }>({ days, series }: Props<
       color: colorOf(index),
     })),
   }));
+  if (groups.every(({ bars }) => bars.every(({ value }) => value === 0))) {
+    return <Text tone="muted">{t('analytics.chart.empty')}</Text>;
+  }
   return (
     <Column gap="sm">
       <Bars label={[...series.map(({ name }) => name), scale].join(', ')} groups={groups} />
