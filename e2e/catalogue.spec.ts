@@ -100,6 +100,8 @@ test('bad input is explained beside its field, and nothing typed is lost', async
   await openAs(page, shop.token, '/products');
   await button(page, 'Add card product').click();
   await page.getByRole('radio', { name: 'Count card' }).click();
+  await button(page, 'Save').click();
+  await expect(problemBeside(page, 'Number of uses')).toHaveText('Required');
   await fill(page, { Price: '1.005', 'Number of uses': '2.5', 'Valid for': '0' });
   await button(page, 'Save').click();
   await expect(problemBeside(page, 'Name')).toHaveText('Required');

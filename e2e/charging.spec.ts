@@ -152,6 +152,26 @@ test('acceptance 6: a count card refunds its unused share, with a reason', async
   ]);
 });
 
+test('where the card rules out a reversal, the reason stands in its place', async ({
+  page,
+  shop,
+}) => {
+  const counter = await stockCounter(shop);
+  const cardId = await counter.sellStored(1000);
+  const { id: productId } = await counter.addProduct(bonusProduct);
+  await shop.call('POST', `/cards/${cardId}/topup`, { productId, payment: { method: 'cash' } });
+  await counter.redeem(cardId);
+  async function expectFinal(entry: RegExp, why: string) {
+    await counter.openCard(page, 'statement', cardId);
+    await page.getByRole('button', { name: entry }).click();
+    await expect(page.getByText(why)).toBeVisible();
+    await expect(page.getByRole('button', { name: 'Reverse' })).toHaveCount(0);
+  }
+  await expectFinal(/^Top-up/, 'Some of this top-up has been spent');
+  await shop.call('POST', `/cards/${cardId}/refund`, { reason: 'Moved away' });
+  await expectFinal(/^Card wash/, 'The card was refunded');
+});
+
 test.describe('in Chinese', () => {
   test.use(inChinese);
 

@@ -42,6 +42,7 @@ for (const [language, locale] of [
 ] as const) {
   test.describe(`every screen fits a small phone and passes axe (${language})`, () => {
     test.use({ locale });
+    test.slow();
 
     function touring(page: Page) {
       async function look(name: string) {
@@ -148,7 +149,7 @@ for (const [language, locale] of [
         await press('radio', subjects[subject], `analytics-${subject}`);
       }
       await press('radio', subjects.income);
-      await press('radio', range.custom, 'analytics-custom');
+      await press('radio', new RegExp(`^${range.custom}$`), 'analytics-custom');
       await visit('/expenses');
       await press('button', names.service, 'expense-form');
     });

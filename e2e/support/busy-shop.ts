@@ -74,5 +74,6 @@ export async function busyShop(shop: TestShop, language: keyof typeof longNames)
     note: names.note,
   });
   await shop.call('PATCH', `/services/${basicId}`, { priceFen: 3500 });
+  await post('/inbox/read', {});
   return { names, washer, customerId, vehicleId, cardId, transactionId };
 }

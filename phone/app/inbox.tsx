@@ -5,6 +5,7 @@ import { Chip } from '@/components/Chip';
 import { Empty } from '@/components/Empty';
 import { IconButton } from '@/components/IconButton';
 import { noticeText } from '@/components/inbox/wording';
+import { Inline } from '@/components/Layout';
 import { PagedList } from '@/components/List';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
@@ -57,15 +58,23 @@ export default function Inbox() {
             icon={icons[notice.kind]}
             title={noticeText(notice)}
             subtitle={String(notice.data.note ?? '')}
-            right={!notice.readAt && <Chip tone="lime" label={t('inbox.unread')} />}
             onPress={() => open(notice)}
           >
-            <Text variant="caption" tone="muted">
-              {moment(notice.createdAt)}
-            </Text>
+            <Inline gap="sm">
+              {!notice.readAt && <Chip tone="lime" label={t('inbox.unread')} />}
+              <Text variant="caption" tone="muted">
+                {moment(notice.createdAt)}
+              </Text>
+            </Inline>
           </Row>
         )}
-        empty={<Empty icon="notifications-outline" title={t('inbox.none')} />}
+        empty={
+          <Empty
+            icon="notifications-outline"
+            title={t('inbox.none')}
+            detail={t('inbox.noneDetail')}
+          />
+        }
       />
     </Screen>
   );

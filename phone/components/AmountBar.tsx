@@ -20,17 +20,17 @@ export function AmountBar({ amount, caption, label, onPress, busy, disabled }: P
       onPress={() => onPress()}
       style={[styles.bar, { backgroundColor: ground }, !disabled && styles.glow]}
     >
-      <View>
+      <View style={styles.amount}>
         <Text variant="section" style={{ color }}>
           {amount}
         </Text>
         {!!caption && (
-          <Text variant="caption" style={{ color }}>
+          <Text variant="caption" numberOfLines={1} style={{ color }}>
             {caption}
           </Text>
         )}
       </View>
-      <Text variant="header" style={[styles.verb, { color }]}>
+      <Text variant="header" style={{ color }}>
         {label}
       </Text>
       {busy ? (
@@ -53,5 +53,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.summary,
   },
   glow: { boxShadow: shadows.glow },
-  verb: { flex: 1, textAlign: 'right' },
+  amount: { flex: 1 },
 });

@@ -40,6 +40,12 @@ export function FigureCard(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  compact: { flex: 1, alignSelf: 'stretch', gap: space.sm, padding: space.lg },
+  compact: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    gap: space.sm,
+    padding: space.lg,
+  },
   label: { flex: 1 },
 });

@@ -6,17 +6,24 @@ const LONGEST_IN_DAYS = 365;
 
 const daysSince = (instant: string) => daysBetween(shopDay(instant), shopDay(new Date()));
 
-/** Words for days and instants on the shop's clock, whatever zone the phone is in. */
-export function useShopTime() {
-  const { t } = useTranslation();
-  const format = new Intl.DateTimeFormat(useLanguage() === 'zh' ? 'zh-CN' : 'en-GB', {
+const dayFormat = (locale: string) =>
+  new Intl.DateTimeFormat(locale, {
     year: 'numeric',
     month: 'short',
     day: 'numeric',
     timeZone: 'UTC',
   });
+const dayFormats = { en: dayFormat('en-GB'), zh: dayFormat('zh-CN') };
 
-  const day = (date: Day) => format.format(new Date(date));
+export const dayText = (date: Day, language: string) =>
+  dayFormats[language === 'zh' ? 'zh' : 'en'].format(new Date(date));
+
+/** Words for days and instants on the shop's clock, whatever zone the phone is in. */
+export function useShopTime() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+
+  const day = (date: Day) => dayText(date, language);
 
   const nearDay = (instant: string) => {
     const days = daysSince(instant);

@@ -3,6 +3,7 @@ export const en = {
   unread: 'New',
   markAll: 'Mark all as read',
   none: 'No notices yet',
+  noneDetail: 'The owner gets the daily report here, and hears of refunds and reversals.',
   kinds: {
     refund: '{{staff}} refunded {{amount}}: {{subject}}',
     reversal: '{{staff}} reversed {{amount}}: {{subject}}',
@@ -19,6 +20,7 @@ export const zh: typeof en = {
   unread: '未读',
   markAll: '全部标为已读',
   none: '暂无消息',
+  noneDetail: '店主会在这里收到经营日报，以及退款和撤销通知。',
   kinds: {
     refund: '{{staff}} 退款 {{amount}}：{{subject}}',
     reversal: '{{staff}} 撤销 {{amount}}：{{subject}}',

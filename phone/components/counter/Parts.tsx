@@ -19,16 +19,16 @@ interface WhoProps {
 /** Whose money this is. */
 export function Who({ customer, vehicle = customer.vehicles[0], detail }: WhoProps) {
   const { t } = useTranslation();
-  const second = detail ?? customer.phone;
   return (
     <Card tint="vehicle">
       <Inline>
         {vehicle && <Plate plate={vehicle.plate} region={vehicle.region} size="small" />}
         <Column grow gap="xs">
           <Text variant="strong">{customer.name ?? t('counter.noName')}</Text>
-          {!!second && <Text tone="muted">{second}</Text>}
+          {!!customer.phone && <Text tone="muted">{customer.phone}</Text>}
         </Column>
       </Inline>
+      {!!detail && <Text>{detail}</Text>}
     </Card>
   );
 }

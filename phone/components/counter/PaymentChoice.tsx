@@ -18,26 +18,43 @@ export function usePayment() {
 
 export type Payment = ReturnType<typeof usePayment>;
 
-export function PaymentChoice({ label, payment: paying }: { label: string; payment: Payment }) {
+interface Props {
+  label: string;
+  payment: Payment;
+}
+
+export function MethodChoice({ label, payment: { value, setMethod } }: Props) {
   const { t } = useTranslation();
-  const { value, problem, setMethod, setReference } = paying;
   const options = paymentMethods.map((method) => ({
     value: method,
     label: t(`counter.${method}`),
   }));
+  return <Segments label={label} options={options} value={value.method} onChange={setMethod} />;
+}
+
+/** Only a QR payment has a reference. */
+export function ReferenceBox({
+  payment: { value, problem, setReference },
+}: Pick<Props, 'payment'>) {
+  const { t } = useTranslation();
+  if (value.reference === null) return null;
+  return (
+    <TextBox
+      optional
+      label={t('counter.reference')}
+      autoCapitalize="none"
+      value={value.reference}
+      onChangeText={setReference}
+      error={problem && problemWording(problem)}
+    />
+  );
+}
+
+export function PaymentChoice(props: Props) {
   return (
     <Column>
-      <Segments label={label} options={options} value={value.method} onChange={setMethod} />
-      {value.reference !== null && (
-        <TextBox
-          optional
-          label={t('counter.reference')}
-          autoCapitalize="none"
-          value={value.reference}
-          onChangeText={setReference}
-          error={problem && problemWording(problem)}
-        />
-      )}
+      <MethodChoice {...props} />
+      <ReferenceBox payment={props.payment} />
     </Column>
   );
 }

@@ -18,10 +18,10 @@ export function Receipt({ transaction }: { transaction: Transaction }) {
     usesLeft: usesAfter,
   });
   const lines = [
+    [usesAfter === null ? 'balance' : 'usesLeft', open && left],
     ['plate', transaction.plate],
     ['service', transaction.serviceName],
     ['card', transaction.cardName],
-    [usesAfter === null ? 'balance' : 'usesLeft', open && left],
     ['expires', open && expiresAfter && day(expiresAfter)],
     ['forfeited', kind === 'refund' && bonusDeltaFen < 0 && formatYuan(-bonusDeltaFen)],
     ['reason', kind === 'refund' && transaction.note],

@@ -19,7 +19,7 @@ import { useShopTime } from '@/hooks/useShopTime';
 import { failureText } from '@/services/failures';
 import { useIssueCardMutation, useTopUpCardMutation } from '@/store/api/ledger';
 import { After, NothingOnSale, Who } from './Parts';
-import { PaymentChoice, usePayment } from './PaymentChoice';
+import { usePayment } from './PaymentChoice';
 import { Step, type Heading } from './Step';
 import { holdingText } from './words';
 
@@ -139,7 +139,7 @@ export function SaleStep({ data, cardId, vehicleId, onSold, ...heading }: Props)
       )
     );
   return (
-    <Step {...heading} call={call} bar={bar} outlook={outlook}>
+    <Step {...heading} call={call} bar={bar} outlook={outlook} payment={payment}>
       <Who
         customer={customer}
         vehicle={customer.vehicles.find(({ id }) => id === vehicleId)}
@@ -158,9 +158,6 @@ export function SaleStep({ data, cardId, vehicleId, onSold, ...heading }: Props)
             />
           ))}
         </OptionGroup>
-      </Section>
-      <Section title={t('counter.payment')}>
-        <PaymentChoice label={t('counter.payment')} payment={payment} />
       </Section>
     </Step>
   );

@@ -13,6 +13,7 @@ import type { MoneyCall } from '@/hooks/useMoneyCall';
 import { useOnline } from '@/hooks/useOnline';
 import { colors, space } from '@/theme';
 import { MoneyStatus } from './MoneyStatus';
+import { MethodChoice, ReferenceBox, type Payment } from './PaymentChoice';
 
 export interface Heading {
   title: string;
@@ -48,24 +49,34 @@ interface StepProps extends Heading {
   bar?: Omit<ComponentProps<typeof AmountBar>, 'busy'>;
   /** Stays in view above the bar: what pressing it will leave, or why it cannot be pressed. */
   outlook?: ReactNode;
+  /** Its method stays in view too: left unseen, it would record a QR payment as cash. */
+  payment?: Payment;
   dirty?: boolean;
   children: ReactNode;
 }
 
 /** The confirm step of a money call. */
-export function Step({ call, bar, outlook, children, ...screen }: StepProps) {
+export function Step({ call, bar, outlook, payment, children, ...screen }: StepProps) {
+  const { t } = useTranslation();
+  const lock = { pointerEvents: call.locked ? 'none' : 'auto' } as const;
   // A refusal disables the bar once fresh data shows its cause, and the outlook then explains it.
   const footer = bar && (
-    <Column gap="sm" style={!!outlook && styles.footer}>
+    <Column gap="sm" style={styles.footer}>
       {outlook}
+      {payment && (
+        <Column style={lock}>
+          <MethodChoice label={t('counter.payment')} payment={payment} />
+        </Column>
+      )}
       {!(bar.disabled && call.failure) && <MoneyStatus call={call} />}
       <AmountBar {...bar} busy={call.busy} disabled={bar.disabled || call.phase === 'unknown'} />
     </Column>
   );
   return (
     <Screen {...screen} footer={footer} unsettled={call.unsettled}>
-      <Column gap="lg" style={{ pointerEvents: call.locked ? 'none' : 'auto' }}>
+      <Column gap="lg" style={lock}>
         {children}
+        {payment && <ReferenceBox payment={payment} />}
       </Column>
     </Screen>
   );

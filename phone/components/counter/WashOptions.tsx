@@ -1,7 +1,6 @@
 import { formatYuan } from '@carwash/core/money';
 import { Refusal } from '@carwash/core/refusals';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionGroup, OptionRow } from '@/components/OptionRow';
 import { Section } from '@/components/Section';
@@ -33,11 +32,9 @@ const isChoosable = (offer: Offer) =>
 interface Props {
   plan: WashPlan;
   onPick: (picks: Picks) => void;
-  /** Under the ways to pay. */
-  children: ReactNode;
 }
 
-export function WashOptions({ plan, onPick, children }: Props) {
+export function WashOptions({ plan, onPick }: Props) {
   const { t } = useTranslation();
   return (
     <>
@@ -66,7 +63,6 @@ export function WashOptions({ plan, onPick, children }: Props) {
             onPress={() => onPick({ cardId: null })}
           />
         </OptionGroup>
-        {children}
       </Section>
       <Section title={t('counter.service')}>
         <OptionGroup label={t('counter.service')}>

@@ -11,7 +11,7 @@ import { useHeld } from '@/hooks/useHeld';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
 import { useRedeemCardMutation, useSellCashWashMutation } from '@/store/api/ledger';
 import { NothingOnSale, Who } from './Parts';
-import { PaymentChoice, usePayment } from './PaymentChoice';
+import { usePayment } from './PaymentChoice';
 import { showDone, Step, type Heading } from './Step';
 import { WashOptions } from './WashOptions';
 import { WashOutlook } from './WashOutlook';
@@ -82,11 +82,15 @@ export function WashStep({ data, vehicleId, ...heading }: Props) {
   };
   const outlook = <WashOutlook plan={plan} onPick={pick} onTopUp={topUp} />;
   return (
-    <Step {...heading} call={call} bar={bar} outlook={outlook}>
+    <Step
+      {...heading}
+      call={call}
+      bar={bar}
+      outlook={outlook}
+      payment={offer ? undefined : payment}
+    >
       <Who customer={customer} vehicle={vehicle} />
-      <WashOptions plan={plan} onPick={pick}>
-        {!offer && <PaymentChoice label={t('counter.payment')} payment={payment} />}
-      </WashOptions>
+      <WashOptions plan={plan} onPick={pick} />
     </Step>
   );
 }

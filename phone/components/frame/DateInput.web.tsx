@@ -27,5 +27,5 @@ const bare = {
   padding: `0 ${space.sm}px 0 0`,
   border: 0,
   background: 'none',
-  font: '500 16px system-ui, sans-serif',
+  font: '500 16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

@@ -6,7 +6,7 @@ import { Column, Inline } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
 import { useShopTime } from '@/hooks/useShopTime';
-import { entryAmount, entryTitle, leftAfter } from './words';
+import { entryAmount, entryKind, entrySubject, leftAfter } from './words';
 
 export function EntryLine({ entry, onPress }: { entry: Transaction; onPress: () => void }) {
   const { t } = useTranslation();
@@ -17,17 +17,18 @@ export function EntryLine({ entry, onPress }: { entry: Transaction; onPress: () 
       <Column gap="xs">
         <Inline>
           <Column grow>
-            <Text variant="strong">{entryTitle(t, entry)}</Text>
+            <Text variant="strong">{entryKind(t, entry)}</Text>
           </Column>
           <Text variant="strong">{entryAmount(t, entry)}</Text>
         </Inline>
         <Inline>
           <Column grow>
-            <Text tone="muted">{`${moment(entry.createdAt)} · ${entry.staffName}`}</Text>
+            <Text>{entrySubject(entry)}</Text>
           </Column>
           {!!entry.plate && <Plate plate={entry.plate} size="small" />}
         </Inline>
         {!!left && <Text>{t('members.statement.left', { left })}</Text>}
+        <Text tone="muted">{`${moment(entry.createdAt)} · ${entry.staffName}`}</Text>
         {!!entry.note && (
           <Text tone="muted" numberOfLines={2}>
             “{entry.note}”

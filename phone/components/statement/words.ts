@@ -3,12 +3,16 @@ import { formatYuan } from '@carwash/core/money';
 import type { TFunction } from 'i18next';
 import { holdingText } from '@/components/counter/words';
 
-export function entryTitle(t: TFunction, entry: Transaction): string {
+export function entryKind(t: TFunction, entry: Transaction): string {
   const kind = t(`members.statement.kinds.${entry.kind}`);
-  const title = entry.reversesId ? t('members.statement.reversalOf', { kind }) : kind;
-  const subject = entry.serviceName ?? entry.productName ?? entry.cardName;
-  return subject ? `${title} · ${subject}` : title;
+  return entry.reversesId ? t('members.statement.reversalOf', { kind }) : kind;
 }
+
+export const entrySubject = (entry: Transaction) =>
+  entry.serviceName ?? entry.productName ?? entry.cardName;
+
+export const entryTitle = (t: TFunction, entry: Transaction): string =>
+  [entryKind(t, entry), entrySubject(entry)].filter(Boolean).join(' · ');
 
 /** Signed as the card sees it: a wash or a refund takes away. A cash wash has no card, so no sign. */
 export function entryAmount(t: TFunction, entry: Transaction): string {
