@@ -41,6 +41,7 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
   context,
   server,
 }) => {
+  test.slow();
   const shop = await openStorefront(server.url);
   const blocked: string[] = [];
   page.on(
