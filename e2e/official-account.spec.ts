@@ -229,4 +229,16 @@ test.describe('in Chinese', () => {
     await button(page, /^开发者信息/).click();
     await screenshot(page, 'wechat-credentials-zh');
   });
+
+  test('the ready button for buying a card is published', async ({ page, wechat, shop }) => {
+    const account = await bindAccount(wechat, shop);
+    await openAs(page, shop.token, '/official-account/menu');
+    await button(page, '添加“自助购卡”').click();
+    await screenshot(page, 'wechat-menu-zh');
+    await button(page, /^自助购卡/).click();
+    await screenshot(page, 'wechat-menu-button-zh');
+    await save(page, '完成');
+    await button(page, '发布').click();
+    await expect.poll(() => account.menu).toMatchObject([{ type: 'view', name: '自助购卡' }]);
+  });
 });
