@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { today } from '../clock';
 import { newMembersByDay } from '../customers/new-members';
 import type { Db } from '../database/db';
-import { income, issues, redemptions, total, transactionsIn } from '../ledger/figures';
+import { income, issues, redemptions, total, totalsIn } from '../ledger/figures';
 import { everyDay, sumOf } from './days';
 
 const count = sql<number>`count(*)`.as('count');
@@ -29,7 +29,7 @@ export async function customersTab(db: Db, shopId: string, range: DayRange) {
 
 export async function cardsTab(db: Db, shopId: string, range: DayRange) {
   const [rows, active] = await Promise.all([
-    transactionsIn(db, shopId, range)
+    totalsIn(db, shopId, range)
       .select(['day as date', total(issues).as('issued'), total(redemptions).as('used')])
       .groupBy('day')
       .execute(),
@@ -51,7 +51,7 @@ export async function cardsTab(db: Db, shopId: string, range: DayRange) {
 
 export async function incomeTab(db: Db, shopId: string, range: DayRange) {
   const [earned, spent] = await Promise.all([
-    transactionsIn(db, shopId, range)
+    totalsIn(db, shopId, range)
       .select(['day as date', 'kind', total(income).as('incomeFen')])
       .groupBy(['day', 'kind'])
       .execute(),
@@ -88,7 +88,7 @@ export async function staffTab(db: Db, shopId: string, range: DayRange) {
       .where('shopId', '=', shopId)
       .orderBy('name')
       .execute(),
-    transactionsIn(db, shopId, range)
+    totalsIn(db, shopId, range)
       .select([
         'creditedStaffId as staffId',
         total(redemptions).as('redemptions'),

@@ -30,3 +30,21 @@ export async function auditCards(db: Db): Promise<string[]> {
       `card ${id}: ${figure} is ${held}, but its transactions sum to ${summed}`,
   );
 }
+
+export async function auditDayTotals(db: Db): Promise<string[]> {
+  const { rows } = await sql<{ shopId: string; day: string }>`
+    select distinct shop_id, day from (
+      select shop_id, day, credited_staff_id, kind, payment_method, reversal, entries, amount_fen
+      from day_totals
+      union all
+      select shop_id, day, credited_staff_id, kind, coalesce(payment_method, ''),
+        reverses_id is not null, -1, -amount_fen
+      from transactions
+    ) as both_sides
+    group by shop_id, day, credited_staff_id, kind, payment_method, reversal
+    having sum(entries) <> 0 or sum(amount_fen) <> 0
+    order by shop_id, day`.execute(db);
+  return rows.map(
+    ({ shopId, day }) => `shop ${shopId}: the totals of ${day} differ from its transactions`,
+  );
+}

@@ -1,7 +1,7 @@
 import { getDaySummary } from '@carwash/core/api/ledger';
 import { today } from '../clock';
 import type { Subject } from '../subject';
-import { auditCards } from './audit';
+import { auditCards, auditDayTotals } from './audit';
 import { moneyRoutes } from './money-routes';
 import { statementRoutes } from './statements';
 import { owedToMembers, sumTakings, takingsByStaff } from './takings';
@@ -16,5 +16,5 @@ export const ledger: Subject = {
       return { date, ...sumTakings(byStaff), ...(await owedToMembers(db, shop.id)), byStaff };
     });
   },
-  audit: auditCards,
+  audit: async (db) => [...(await auditCards(db)), ...(await auditDayTotals(db))],
 };

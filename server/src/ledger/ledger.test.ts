@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { shopInstant } from '@carwash/core/shop-time';
+import { shopDay, shopInstant } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { cash, newCounter } from '../../test/counter';
 import { startTestServer, type TestServer } from '../../test/server';
-import { auditCards } from './audit';
+import { auditCards, auditDayTotals } from './audit';
 
 let server: TestServer;
 let shop: Awaited<ReturnType<typeof newCounter>>;
@@ -134,4 +134,17 @@ it('refuses edits to the ledger in the database itself, and the audit names a ch
   expect(await auditCards(server.db)).toEqual([
     `card ${card.id}: balanceFen is 1, but its transactions sum to 10000`,
   ]);
+});
+
+it('names a day whose totals differ from its transactions', async () => {
+  const { issue } = await shop.member();
+  expect(await auditDayTotals(server.db)).toEqual([]);
+  await server.db
+    .updateTable('dayTotals')
+    .set({ entries: 999 })
+    .where('shopId', '=', shop.id)
+    .execute();
+  expect(await auditDayTotals(server.db)).toContain(
+    `shop ${shop.id}: the totals of ${shopDay(issue.createdAt)} differ from its transactions`,
+  );
 });

@@ -17,7 +17,18 @@ export interface TransactionRow extends Omit<Transaction, 'payment' | 'reversedB
   day: string;
 }
 
+/** A day's like transactions, summed by the database as they are written. */
+type DayTotal = Pick<
+  TransactionRow,
+  'shopId' | 'day' | 'creditedStaffId' | 'kind' | 'amountFen'
+> & {
+  paymentMethod: PaymentMethod | '';
+  reversal: boolean;
+  entries: number;
+};
+
 export interface LedgerTables {
+  dayTotals: DayTotal;
   cards: CardRow;
   transactions: TransactionRow & { seq: Generated<number> };
 }

@@ -2,14 +2,14 @@ import type { PaymentMethod, Takings } from '@carwash/core/api/ledger';
 import type { Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import type { Db } from '../database/db';
-import { income, total, transactionsIn, washes } from './figures';
+import { income, total, totalsIn, washes } from './figures';
 
 const by = (method: PaymentMethod) =>
   sql`(case when payment_method = ${method} then ${income} else 0 end)`;
 
 /** A day's figures. A reversal counts against the original's staff. */
 export const takingsByStaff = (db: Db, shopId: string, day: Day) =>
-  transactionsIn(db, shopId, { from: day, to: day })
+  totalsIn(db, shopId, { from: day, to: day })
     .select([
       'creditedStaffId as staffId',
       sql<string>`(select name from staff where id = credited_staff_id)`.as('name'),

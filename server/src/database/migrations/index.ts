@@ -3,6 +3,7 @@ import { backOffice } from './back-office';
 import { broadcasts } from './broadcasts';
 import { catalogue } from './catalogue';
 import { customers } from './customers';
+import { dayTotals } from './day-totals';
 import { groups } from './groups';
 import { ledger } from './ledger';
 import { officialAccount } from './official-account';
@@ -21,4 +22,5 @@ export const migrations: Record<string, string> = {
   '008-official-account': officialAccount,
   '009-orders': orders,
   '010-broadcasts': broadcasts,
+  '011-day-totals': dayTotals,
 };
