@@ -11,7 +11,7 @@ import { eventHandlers } from './events';
 import { noteOutcome } from './undelivered';
 
 /** WeChat repeats an event that it thinks unanswered. The record and the effect commit together. */
-async function actOnce(db: Db, shopId: string, event: Elements): Promise<string | void> {
+async function actOnce(db: Db, shopId: string, event: Elements) {
   const { FromUserName, CreateTime, Event = '', EventKey, MsgID } = event;
   // One comes for every notice, and a repeat changes nothing, so these leave no record.
   if (Event === 'TEMPLATESENDJOBFINISH') return noteOutcome(db, shopId, event);

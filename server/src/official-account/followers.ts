@@ -12,7 +12,11 @@ const replies = {
 };
 
 /** Spends a link code on whoever scanned it. The shop's other QR codes get no reply. */
-export async function onScan(trx: Db, shopId: string, event: Elements): Promise<string | void> {
+export async function onScan(
+  trx: Db,
+  shopId: string,
+  event: Elements,
+): Promise<string | undefined> {
   const scene = event.EventKey?.replace(/^qrscene_/, '');
   const openId = event.FromUserName;
   if (!openId || !scene?.startsWith(LINK_SCENE_PREFIX)) return;
