@@ -28,12 +28,15 @@ function keysNear(key: string): string[] {
   ];
 }
 
-/** Probes the unique index once a key, so the shop's size does not matter. */
+/** One index probe a key. Without the limit, the planner may test every vehicle against every key. */
 async function vehiclesByKey(db: Db, shopId: string, keys: string[]) {
-  const rows = await shopVehicles(db, shopId)
-    .where(sql<boolean>`plate_key = any(${keys})`)
-    .execute();
-  return new Map(rows.map(({ plateKey: key, plate, region }) => [key, { plate, region }]));
+  const vehicle = shopVehicles(db, shopId)
+    .where('plateKey', '=', sql<string>`wanted.key`)
+    .limit(1);
+  const { rows } = await sql<Pick<Reading, 'plate' | 'region'> & { key: string }>`
+    select wanted.key, found.plate, found.region
+    from unnest(${keys}::text[]) as wanted (key), lateral ${vehicle} as found`.execute(db);
+  return new Map(rows.map(({ key, ...spelled }) => [key, spelled]));
 }
 
 /**
