@@ -10,6 +10,13 @@ import { isSigned, readXml, unwrap, wrap, writeXml, type Elements } from './enve
 import { eventHandlers } from './events';
 import { noteOutcome } from './undelivered';
 
+/** The ids and codes that are read are short, and an index cannot hold a long one. */
+const MAX_ELEMENT_LENGTH = 256;
+const withoutLongElements = (event: Elements): Elements =>
+  Object.fromEntries(
+    Object.entries(event).filter(([, text = '']) => text.length <= MAX_ELEMENT_LENGTH),
+  );
+
 /** WeChat repeats an event that it thinks unanswered. The record and the effect commit together. */
 async function actOnce(db: Db, shopId: string, event: Elements) {
   const { FromUserName, CreateTime, Event = '', EventKey, MsgID } = event;
@@ -48,7 +55,7 @@ export function callbackRoutes(api: Api, context: Context): void {
       Nonce: query.nonce,
     });
     if (!event) throw new Refusal('no_permission');
-    const text = await actOnce(context.db, shopId, event);
+    const text = await actOnce(context.db, shopId, withoutLongElements(event));
     if (!text) return void (await reply.type('text/plain').send('success'));
     const seconds = Math.floor(now().getTime() / 1000);
     const answer = {
