@@ -1,82 +1,232 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, beforeAll, expect, it } from 'vitest';
-import { newCounter } from '../../test/counter';
-import { startTestServer, type TestServer } from '../../test/server';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+import { digestOfTables } from '../../test/digest';
+import { goodRequests, type Request } from '../../test/good-requests';
+import {
+  BODY_TYPES,
+  inUrl,
+  ODD_BODIES,
+  ODD_TEXTS,
+  ODD_VALUES,
+  placesIn,
+  withValue,
+} from '../../test/odd-values';
+import { startTestServer } from '../../test/server';
+import { newOpenId } from '../demo/wechat/account';
+import { startStandInWeChat } from '../demo/wechat';
 import { auditCards } from '../ledger/audit';
+import { sign, writeXml } from '../official-account/envelope';
+import { auditSmsBalances } from '../sms/audit';
 
-let server: TestServer;
-beforeAll(async () => void (server = await startTestServer()));
-afterAll(() => server.close());
+// With no background work, whatever changes in the database was changed by a request.
+vi.mock('../worker', () => ({ repeat: () => ({ wake() {}, async stop() {} }) }));
 
-const nested = JSON.parse(`${'['.repeat(500)}${']'.repeat(500)}`);
-const ODD = [
-  '',
-  ' ',
-  'a\0b',
-  '\ud800',
-  'x'.repeat(5000),
-  '2027-02-30',
-  '0000-01-01',
-  1.5,
-  -1,
-  1e30,
-  null,
-  true,
-  {},
-  nested,
+// Every odd password is really hashed, but the good one only once.
+vi.mock('../accounts/password-hash', async (original) => {
+  const results = new Map<string, unknown>();
+  const once = ([name, work]: [string, any]) => [
+    name,
+    (...args: string[]) => {
+      const key = JSON.stringify([name, args]);
+      return results.get(key) ?? results.set(key, work(...args)).get(key);
+    },
+  ];
+  return Object.fromEntries(Object.entries(await original<object>()).map(once));
+});
+
+const wechat = await startStandInWeChat();
+const server = await startTestServer({
+  ...wechat.env,
+  SMTP_URL: 'smtp://127.0.0.1:9',
+  LOG_LEVEL: 'silent',
+});
+afterAll(() => server.close().finally(wechat.close));
+const { shop, photo, goodRequest } = await goodRequests(server, wechat);
+const everything = await digestOfTables(server.db);
+
+const { paths } = await shop.call('GET', '/openapi.json');
+const operations = Object.entries<any>(paths).flatMap(([template, methods]) =>
+  Object.entries<any>(methods).map(([verb, { parameters = [], requestBody }]) => {
+    const method = verb.toUpperCase();
+    const name = `${method} ${template.replace(/^\/api/, '').replace(/\{(\w+)\}/g, ':$1')}`;
+    const [type = 'application/json', content] =
+      Object.entries<any>(requestBody?.content ?? {})[0] ?? [];
+    return { name, method, template, parameters, type, schema: content?.schema };
+  }),
+);
+type Operation = (typeof operations)[number];
+
+const asQuery = (fields: object = {}) =>
+  Object.entries(fields)
+    .flatMap(([name, given]) => [given ?? []].flat().map((value) => `${name}=${inUrl(value)}`))
+    .join('&');
+
+function encode(type: string, fields: Request['body']) {
+  if (!fields) return undefined;
+  if (type === 'application/json') return JSON.stringify(fields);
+  if (type !== 'multipart/form-data') return asQuery(fields);
+  const form = new FormData();
+  for (const [name, given] of Object.entries<any>(fields)) {
+    for (const value of [given].flat())
+      form.append(name, value instanceof Uint8Array ? new Blob([value]) : value);
+  }
+  return form;
+}
+
+async function send({ method, template, type }: Operation, request: Request) {
+  const { token, params, query, raw, headers } = request;
+  const path = template.replace(/\{(\w+)\}/g, (_, name) => inUrl(params?.[name]));
+  const body = raw ?? encode(type, request.body);
+  const response = await fetch(`${server.url}${path}?${asQuery(query)}`, {
+    method,
+    body,
+    redirect: 'manual',
+    headers: {
+      authorization: `Bearer ${token}`,
+      'idempotency-key': randomUUID(),
+      ...(body !== undefined &&
+        !(body instanceof FormData) && { 'content-type': raw ? 'text/xml' : type }),
+      ...headers,
+    },
+  });
+  return { status: response.status, text: await response.text() };
+}
+
+type Change = (good: Request) => Request;
+const at = (place: string[], values: unknown[]): Change[] =>
+  values.map((value) => (good) => withValue(good, place, value));
+
+const HEADER_TEXTS = ODD_TEXTS.filter((text) => /^[ -~]*$/.test(text)).concat('\xff%;=,q=x');
+const ODD_FILES = [
+  new Uint8Array(),
+  photo.subarray(0, 300),
+  new Uint8Array(11 * 1024 * 1024),
+  [photo, photo],
 ];
 
-it('answers odd values in every documented field without a 5xx', { timeout: 180_000 }, async () => {
-  const shop = await newCounter(server.url);
-  const { card, vehicle, issue, wash, sale } = await shop.member();
-  const ids: Record<string, string> = {
-    cards: card.id,
-    vehicles: vehicle.id,
-    customers: vehicle.customerId,
-    transactions: issue.id,
-    services: shop.service.id,
-    'card-products': sale.productId,
-  };
-  const good = {
-    ...wash,
-    ...sale,
-    name: 'A',
-    priceFen: 1,
-    type: 'stored',
-    plate: 'AB1',
-    note: 'A',
-    reason: 'A',
-  };
-  const faults: string[] = [];
-  let calls = 0;
+function changesFor({ method, parameters, type, schema }: Operation, good: Request): Change[] {
+  const inFields = {
+    'application/json': ODD_VALUES,
+    'application/x-www-form-urlencoded': [...ODD_TEXTS, undefined, ['a', 'b']],
+    'multipart/form-data': [...ODD_TEXTS, ...ODD_FILES],
+  }[type];
+  const fields =
+    type === 'multipart/form-data' ? placesIn(schema, null) : placesIn(schema, good.body);
+  const bodyTypes =
+    good.body || good.raw ? BODY_TYPES : method === 'GET' ? [] : ['application/json'];
+  const headers = good.headers ? ['cookie', 'accept-language', 'x-forwarded-for'] : [];
+  return [
+    ...parameters.flatMap((parameter: { in: string; name: string }) => {
+      if (parameter.in === 'path') return at(['params', parameter.name], ODD_TEXTS);
+      if (parameter.in === 'header') return at(['headers', parameter.name], HEADER_TEXTS);
+      return at(['query', parameter.name], [...ODD_TEXTS, undefined, ['1', '2']]);
+    }),
+    ...headers.flatMap((name) => at(['headers', name], HEADER_TEXTS)),
+    ...fields.flatMap((place) => at(['body', ...place], inFields!)),
+    ...bodyTypes.flatMap((claimed) =>
+      ODD_BODIES.map((raw): Change => (sent) => ({
+        ...sent,
+        raw,
+        headers: { ...sent.headers, 'content-type': claimed },
+      })),
+    ),
+  ];
+}
 
-  const { paths } = await shop.call('GET', '/openapi.json');
-  for (const [template, methods] of Object.entries<any>(paths)) {
-    // These would end the caller's own sign-in.
-    if (template.endsWith('/sign-out')) continue;
-    const route = template
-      .slice(4)
-      .replace(/\{\w+\}/g, ids[template.split('/')[2]!] ?? randomUUID());
-    for (const [method, operation] of Object.entries<any>(methods)) {
-      const inBody = Object.keys(
-        operation.requestBody?.content['application/json']?.schema.properties ?? {},
-      );
-      const inQuery = (operation.parameters ?? []).filter((each: any) => each.in === 'query');
-      const tries = ODD.flatMap((value): [string, object?][] => [
-        ...inBody.map((field): [string, object] => [route, { ...good, [field]: value }]),
-        ...inQuery.map(({ name }: any) => [
-          `${route}?${new URLSearchParams({ [name]: String(value) })}`,
-        ]),
-      ]);
-      for (const [path, body] of tries) {
-        const { status } = await shop.send(method.toUpperCase(), path, body);
-        if (status >= 500)
-          faults.push(`${method} ${path.slice(0, 80)} ${JSON.stringify(body)?.slice(0, 400)}`);
-        calls++;
+const shown = ({ token, raw, ...parts }: Request) =>
+  JSON.stringify({ ...parts, raw: raw?.slice(0, 60).toString() }, (_, value) =>
+    value?.type === 'Buffer' || value instanceof Uint8Array
+      ? 'file'
+      : typeof value === 'string'
+        ? value.slice(0, 60)
+        : value,
+  ).slice(0, 500);
+
+it('documents every route', () => {
+  const served = server.routes.map(({ method, path }) => `${method} ${path}`);
+  expect(operations.map(({ name }) => name).sort()).toEqual(served.sort());
+});
+
+// Reads come last, so that they meet whatever odd values the writes have stored.
+const inOrder = [false, true].flatMap((reads) =>
+  operations.filter(({ method }) => (method === 'GET') === reads),
+);
+
+it.each(inOrder.map((operation) => [operation.name, operation] as const))(
+  '%s gives no 5xx, and writes nothing that it refuses',
+  async (name, operation) => {
+    const faults: string[] = [];
+    const writes = operation.method !== 'GET';
+    let good = await goodRequest(name);
+    let before = await everything();
+    for (const change of changesFor(operation, good)) {
+      const odd = change(good);
+      const { status } = await send(operation, odd);
+      if (status === 429) faults.push(`${shown(odd)} was not looked at`);
+      if (status >= 500) faults.push(`${status} for ${shown(odd)}`);
+      const isRefused = status >= 400;
+      const isSpent =
+        !isRefused && (['POST', 'DELETE'].includes(operation.method) || status === 303);
+      if (isSpent) good = await goodRequest(name);
+      if (!writes) continue;
+      // Rate limits would otherwise answer before the route does.
+      await server.db.deleteFrom('attempts').execute();
+      const after = await everything();
+      if (isRefused && after !== before) faults.push(`${status} but wrote, for ${shown(odd)}`);
+      before = after;
+    }
+    expect(faults).toEqual([]);
+    // So each refusal above was for its odd value, and not for something else in the request.
+    const { status, text } = await send(operation, good);
+    expect(status, text).toBeLessThan(400);
+  },
+);
+
+describe("under the account's own signature", () => {
+  const { account } = shop;
+  const report = { MsgID: '1', TotalCount: '2', FilterCount: '2', SentCount: '2' };
+  const events = [
+    { Event: 'subscribe', EventKey: 'qrscene_link-1' },
+    { Event: 'unsubscribe' },
+    { Event: 'TEMPLATESENDJOBFINISH', MsgID: '1', Status: 'failed:user block' },
+    { Event: 'MASSSENDJOBFINISH', Status: 'send success', ...report },
+  ];
+
+  it.each(events)('takes odd values in $Event', async (event) => {
+    for (const element of ['FromUserName', 'CreateTime', ...Object.keys(event)]) {
+      for (const text of ODD_TEXTS) {
+        const { status } = await account.push({
+          FromUserName: newOpenId(),
+          ...event,
+          [element]: text,
+        });
+        expect(status, `${element} ${JSON.stringify(text.slice(0, 60))}`).toBe(200);
       }
     }
-  }
-  expect(calls).toBeGreaterThan(500);
-  expect(faults).toEqual([]);
-  expect(await auditCards(server.db)).toEqual([]);
+  });
+
+  it('takes an odd follower who scans a link code', async () => {
+    const { id } = (await shop.call('GET', '/customers')).items[0];
+    for (const text of ODD_TEXTS) {
+      const { url } = await shop.call('POST', `/customers/${id}/link-code`);
+      expect((await account.scan(text, url)).status, JSON.stringify(text.slice(0, 60))).toBe(200);
+    }
+  });
+
+  it('refuses what is signed but does not decrypt', async () => {
+    const callback = operations.find(({ name }) => name === 'POST /public/shops/:shopId/wechat')!;
+    for (const Encrypt of ODD_TEXTS) {
+      const query = {
+        timestamp: '1',
+        nonce: '2',
+        msg_signature: sign(account.callbackToken, '1', '2', Encrypt),
+      };
+      const request = { params: { shopId: shop.id }, query, raw: writeXml({ Encrypt }) };
+      expect((await send(callback, request)).status).toBe(403);
+    }
+  });
+});
+
+it('leaves the books balanced', async () => {
+  expect([...(await auditCards(server.db)), ...(await auditSmsBalances(server.db))]).toEqual([]);
 });
