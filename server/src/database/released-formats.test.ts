@@ -1,32 +1,35 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-import { expect, it, onTestFinished, vi } from 'vitest';
-import { forThisTest } from '../../test/backups';
-import { createTestDatabase, projectRoot } from '../../test/database';
+import { describe, expect, it } from 'vitest';
+import { forThisTest, restore } from '../../test/backups';
+import { createTestDatabase } from '../../test/database';
+import { expectOpensWhole, formats } from '../../test/formats';
 import { runCommand } from '../../test/process';
-import { caller } from '../../test/shop';
-import { startServer } from '../server';
-import { readSettings } from '../settings';
+import { readHeader } from './backup/read';
+import { migrations } from './migrations';
 
-/** A backup of a sample shop from each released format, with what its API answered then. */
-const FORMATS = ['1'];
+/** Restores as the backup's own version would have, which knew no later migration. */
+async function restoreWithoutUpgrading(env: Record<string, string>, backup: string) {
+  const all = { ...migrations };
+  const { migrations: known } = await readHeader(backup);
+  for (const name of Object.keys(all))
+    if (!known.includes(name)) Reflect.deleteProperty(migrations, name);
+  await restore(env, backup).finally(() => Object.assign(migrations, all));
+}
 
-it.each(FORMATS)('opens format %s whole', async (format) => {
-  const file = path.join(projectRoot, 'server/test/formats', format);
-  const { madeAt, secretKey, signIn, answers } = JSON.parse(readFileSync(`${file}.json`, 'utf8'));
-  const env = { ...(await forThisTest(createTestDatabase())), SECRET_KEY: secretKey };
-  expect(await runCommand(env, 'restore', `${file}.backup`)).toMatchObject({ code: 0 });
-  expect(await runCommand(env, 'audit')).toMatchObject({ code: 0 });
+describe.each(formats)('format $number', (format) => {
+  const empty = async () => ({
+    ...(await forThisTest(createTestDatabase())),
+    SECRET_KEY: format.secretKey,
+  });
 
-  vi.setSystemTime(madeAt);
-  onTestFinished(() => void vi.useRealTimers());
-  const server = await startServer(readSettings(env));
-  try {
-    const { token } = await caller(server.url)('POST', '/auth/sign-in', signIn);
-    for (const [route, answer] of Object.entries<object>(answers)) {
-      expect(await caller(server.url, token)('GET', route)).toMatchObject(answer);
-    }
-  } finally {
-    await server.close();
-  }
+  it('is restored whole', async () => {
+    const env = await empty();
+    expect(await runCommand(env, 'restore', format.backup)).toMatchObject({ code: 0 });
+    await expectOpensWhole(env, format);
+  });
+
+  it('is upgraded whole, in place, when the server starts', async () => {
+    const env = await empty();
+    await restoreWithoutUpgrading(env, format.backup);
+    await expectOpensWhole(env, format);
+  });
 });
