@@ -1,4 +1,3 @@
-import TcpSocket from 'react-native-tcp-socket';
 import { toEscPos } from './escpos';
 import { PrintFailure, type NetworkSettings, type Printer } from './printer';
 
@@ -7,8 +6,10 @@ const LIMIT_MS = 5000;
 export const reachesNetworkPrinters: boolean = true;
 
 export const networkPrinter = ({ host, port, widthMm }: NetworkSettings): Printer => ({
-  print: (receipt) =>
-    new Promise((resolve, reject) => {
+  async print(receipt) {
+    // Expo Go lacks this module, and on iOS importing it there throws. Only this printer needs it.
+    const { default: TcpSocket } = await import('react-native-tcp-socket');
+    return new Promise((resolve, reject) => {
       const bytes = toEscPos(receipt, widthMm);
       const socket = TcpSocket.createConnection({ host, port }, () => {
         if (socket.destroyed) return;
@@ -27,5 +28,6 @@ export const networkPrinter = ({ host, port, widthMm }: NetworkSettings): Printe
         socket.destroy();
         reject(new PrintFailure('unreachable'));
       }
-    }),
+    });
+  },
 });

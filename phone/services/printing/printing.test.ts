@@ -68,6 +68,7 @@ test('a printer that never answers is given up after five seconds', async () => 
   vi.spyOn(TcpSocket, 'createConnection').mockReturnValueOnce(silent);
   const printer = networkPrinter({ host: '127.0.0.1', port: 9100, widthMm: 58 });
   const outcome = tryPrinting(printer, receipt());
+  await vi.dynamicImportSettled();
   vi.advanceTimersByTime(4999);
   expect(silent.destroyed).toBe(false);
   vi.advanceTimersByTime(1);
