@@ -38,6 +38,11 @@ const config: ExpoConfig = {
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: LIME },
     // The saved sign-in and customer list must not leave the phone in a cloud backup.
     allowBackup: false,
+    // Expo's template and the printer's socket library ask for these, and the app uses neither.
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.CHANGE_NETWORK_STATE',
+    ],
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   locales: { en: { ios: permissionTexts.en }, 'zh-Hans': { ios: permissionTexts.zh } },
