@@ -1,4 +1,5 @@
 import { Command } from 'commander';
+import { version } from '../../../package.json';
 import { subjects } from '../subjects';
 import { audit } from './audit';
 import { backup, restore } from './backup';
@@ -9,6 +10,7 @@ import { withContext } from './with-database';
 export function createProgram(): Command {
   const program = new Command('carwash')
     .description('Membership cards for car wash shops. Settings come from the environment.')
+    .version(version)
     .showSuggestionAfterError(false);
   program
     .command('serve')
