@@ -37,6 +37,7 @@ export const messageSchema = z.object({
 export type Message = z.output<typeof messageSchema>;
 
 export const loggedMessageSchema = messageSchema.extend({
+  /** Null for a daily report, without the `analytics` permission. */
   body: z.string().nullable(),
   plate: z.string().nullable(),
   /** Masked without the `customers` permission. */

@@ -1,5 +1,5 @@
 import type { LoggedMessage } from '@carwash/core/api/messages';
-import type { Membership } from '@carwash/core/permissions';
+import { may, type Membership } from '@carwash/core/permissions';
 import { phoneShownTo } from '@carwash/core/phones';
 import { sql } from 'kysely';
 import type { Db } from '../database/db';
@@ -26,5 +26,7 @@ type LogRow = Omit<LoggedMessage, 'phone'> & { recipient: string | null };
 
 export const shownTo = (member: Membership, { recipient, ...row }: LogRow): LoggedMessage => ({
   ...row,
+  // The daily report holds the shop's takings.
+  body: row.template === 'report' && !may(member, 'analytics') ? null : row.body,
   phone: row.channel === 'sms' ? phoneShownTo(member, recipient) : null,
 });
