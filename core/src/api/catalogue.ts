@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { cardTypes } from '../cards';
 import { problem } from '../problems';
-import { byId, fen, id, name, out, pageOf, pageQuery } from './fields';
+import { byId, fen, id, name, orElse, out, pageOf, pageQuery } from './fields';
 import { route } from './route';
 
 const price = fen.min(1, { error: 'amount_zero' });
@@ -32,7 +32,7 @@ export const addService = route({
   path: '/services',
   summary: 'Add a service',
   access: 'owner',
-  body: serviceFields.extend({ active: z.boolean().default(true) }),
+  body: serviceFields.extend({ active: orElse(z.boolean(), true) }),
   answer: serviceSchema,
 });
 
@@ -91,23 +91,25 @@ const requiredAt = (field: string) => ({
 /** A whole product. An edit is checked against this after it is laid over the stored one. */
 export const productTerms = productFields
   .extend({
-    bonusFen: productFields.shape.bonusFen.default(0),
+    bonusFen: fen.nullable().default(0),
     uses: productFields.shape.uses.default(null),
     serviceId: productFields.shape.serviceId.default(null),
     validDays: productFields.shape.validDays.default(null),
-    selfBuy: z.boolean().default(false),
-    active: z.boolean().default(true),
+    selfBuy: orElse(z.boolean(), false),
+    active: orElse(z.boolean(), true),
   })
   .refine((p) => p.type !== 'count' || p.uses !== null, requiredAt('uses'))
   .refine((p) => p.type !== 'count' || p.serviceId !== null, requiredAt('serviceId'))
+  .refine((p) => p.type !== 'storedBonus' || p.bonusFen !== null, requiredAt('bonusFen'))
   .refine((p) => p.type === 'count' || p.uses === null, {
     path: ['uses'],
     ...problem('not_applicable'),
   })
-  .refine((p) => p.type === 'storedBonus' || p.bonusFen === 0, {
+  .refine((p) => p.type === 'storedBonus' || !p.bonusFen, {
     path: ['bonusFen'],
     ...problem('not_applicable'),
-  });
+  })
+  .transform((p) => ({ ...p, bonusFen: p.bonusFen ?? 0 }));
 
 export const listProducts = route({
   method: 'GET',

@@ -24,6 +24,8 @@ const customerSchema = z.object({
   name: z.string().nullable(),
   /** Masked for callers without `customers`. */
   phone: z.string().nullable(),
+  /** Null for callers without `customers`. */
+  oaOpenId: z.string().nullable(),
   oaLinked: z.boolean(),
   groupIds: z.array(out.id),
   createdAt: out.instant,
@@ -51,7 +53,7 @@ export type CustomerDetail = z.output<typeof customerDetailSchema>;
 const contactFields = z.object({ name: orNull(name), phone: orNull(phone) }).partial();
 const vehicleFields = z.object({
   plate,
-  region: z.enum(regions).optional(),
+  region: z.enum(regions).nullish(),
   insuranceDue: day.nullish(),
   inspectionDue: day.nullish(),
 });

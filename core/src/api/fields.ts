@@ -37,6 +37,13 @@ export const orNull = <S extends z.ZodType<string, string>>(schema: S) =>
     .transform((text) => (text?.trim() ? text : null))
     .pipe(schema.nullable());
 
+/** A field that may be left out or null, which mean the same. */
+export const orElse = <S extends z.ZodType, const Absent>(schema: S, absent: Absent) =>
+  schema
+    .nullish()
+    .transform((value) => value ?? absent)
+    .meta({ default: absent });
+
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });
 

@@ -7,7 +7,7 @@ import {
   utf8Length,
 } from '../official-account';
 import { problem } from '../problems';
-import { byId, id, line, orNull, out, paragraph } from './fields';
+import { byId, id, line, orElse, orNull, out, paragraph } from './fields';
 import { route } from './route';
 
 /** Text that WeChat limits by its UTF-8 bytes. */
@@ -37,11 +37,12 @@ const template = <const F extends readonly [string, ...string[]]>(fields: F) =>
     }),
   });
 
-export const templatesSchema = z.object({
-  usage: template(noticeFields.usage).optional(),
-  reminder: template(noticeFields.reminder).optional(),
-  report: template(noticeFields.report).optional(),
-});
+const eachTemplate = {
+  usage: template(noticeFields.usage),
+  reminder: template(noticeFields.reminder),
+  report: template(noticeFields.report),
+};
+const templatesSchema = z.object(eachTemplate).partial();
 export type Templates = z.output<typeof templatesSchema>;
 
 const webAddress = withinBytes(
@@ -116,7 +117,14 @@ export const bindOfficialAccount = route({
     secret: orNull(copied(128)).optional(),
     callbackToken: orNull(copied(64).min(3)).optional(),
     aesKey: orNull(copied(43).min(43)).optional(),
-    templates: templatesSchema.optional(),
+    templates: z
+      .object({
+        usage: orElse(eachTemplate.usage, undefined),
+        reminder: orElse(eachTemplate.reminder, undefined),
+        report: orElse(eachTemplate.report, undefined),
+      })
+      .partial()
+      .nullish(),
     verifyFile: verifyFile.nullable().optional(),
   }),
   answer: officialAccountSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../problems';
-import { byId, line, orNull, out, pageOf, pageQuery } from './fields';
+import { byId, line, orElse, orNull, out, pageOf, pageQuery } from './fields';
 import { route } from './route';
 
 export const printerKinds = ['system', 'network'] as const;
@@ -37,7 +37,7 @@ const printerFields = z.object({
 export const printerTerms = printerFields
   .extend({
     host: printerFields.shape.host.default(null),
-    port: printerFields.shape.port.default(DEFAULT_PRINTER_PORT),
+    port: orElse(printerFields.shape.port, DEFAULT_PRINTER_PORT),
   })
   .refine((printer) => printer.kind === 'system' || printer.host !== null, {
     path: ['host'],

@@ -5,6 +5,7 @@ import {
   listCustomers,
   type CustomerDetail,
 } from '@carwash/core/api/customers';
+import { may } from '@carwash/core/permissions';
 import { phoneShownTo } from '@carwash/core/phones';
 import { found } from '@carwash/core/refusals';
 import { sql } from 'kysely';
@@ -42,6 +43,7 @@ async function customerDetail(db: Db, staff: Staff, id: string): Promise<Custome
   return {
     ...customer,
     phone: phoneShownTo(staff, customer.phone),
+    oaOpenId: may(staff, 'customers') ? customer.oaOpenId : null,
     vehicles: vehicles.map(toVehicle),
     cards: await accessCards(db, cards),
   };

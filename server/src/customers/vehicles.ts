@@ -55,12 +55,14 @@ const touchCustomer = async (trx: Db, shopId: string, id: string) =>
       .executeTakeFirst(),
   );
 
+/** Not `for update`: an order being confirmed holds the customer while it refers to the vehicle. */
 const lockVehicle = async (trx: Db, shopId: string, id: string) =>
-  found(await shopVehicles(trx, shopId).where('id', '=', id).forUpdate().executeTakeFirst());
+  found(await shopVehicles(trx, shopId).where('id', '=', id).forNoKeyUpdate().executeTakeFirst());
 
 /** Adds a vehicle to `customerId`, or else to a new customer. Call it inside a transaction. */
 export async function createVehicle(trx: Db, shopId: string, sent: NewVehicle) {
-  const { plate, region = guessRegion(plate), insuranceDue, inspectionDue } = sent;
+  const { plate, insuranceDue, inspectionDue } = sent;
+  const region = sent.region ?? guessRegion(plate);
   const customerId = sent.customerId
     ? (await touchCustomer(trx, shopId, sent.customerId)).id
     : await addCustomer(trx, shopId, sent);
