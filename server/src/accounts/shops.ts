@@ -8,6 +8,9 @@ import type { Context } from '../context';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
 import { newId } from '../ids';
+import { dropBanner } from '../official-account/banner';
+import { unbind } from '../official-account/binding';
+import { withdrawingInvites } from '../staff/invites';
 import { requireNoShop } from './users';
 
 export async function readShop(db: Db, id: string): Promise<Shop> {
@@ -71,12 +74,10 @@ export function shopRoutes(api: Api, { db }: Context): void {
         .limit(1)
         .executeTakeFirst();
       if (history) throw new Refusal('shop_has_history');
-      await trx
-        .updateTable('invites')
-        .set({ status: 'withdrawn' })
-        .where('shopId', '=', shop.id)
-        .where('status', '=', 'open')
-        .execute();
+      await withdrawingInvites(trx, shop.id).execute();
+      // Nobody will be left who could take these down.
+      await unbind(trx, shop.id);
+      await dropBanner(trx, shop.id);
       await trx
         .updateTable('staff')
         .set({ active: false, leftAt: now() })

@@ -6,7 +6,7 @@ import { newId } from '../ids';
 interface Entry {
   action: string;
   /** What it was done to, by its name at the time. */
-  subject: string;
+  subject?: string;
   before?: object;
   after?: object;
 }
@@ -21,7 +21,7 @@ export async function recordActivity(db: Db, actor: Staff, entry: Entry): Promis
       staffId: actor.id,
       staffName: actor.name,
       action: entry.action,
-      subject: entry.subject,
+      subject: entry.subject ?? '',
       before: entry.before ? JSON.stringify(entry.before) : null,
       after: entry.after ? JSON.stringify(entry.after) : null,
       createdAt: now(),
@@ -36,4 +36,17 @@ export function changes<T extends object>(was: T, is: Partial<T>) {
   );
   const pick = (row: Partial<T>) => Object.fromEntries(fields.map((field) => [field, row[field]]));
   return fields.length ? { before: pick(was), after: pick(is) } : null;
+}
+
+/** Logs the fields that an edit changes. False, and nothing logged, when it changes none. */
+export async function recordEdit<T extends object>(
+  db: Db,
+  actor: Staff,
+  entry: Pick<Entry, 'action' | 'subject'>,
+  was: T,
+  is: Partial<T>,
+): Promise<boolean> {
+  const changed = changes(was, is);
+  if (changed) await recordActivity(db, actor, { ...entry, ...changed });
+  return changed !== null;
 }

@@ -1,11 +1,9 @@
-import { editDailyReport, getDailyReport } from '@carwash/core/api/analytics';
 import { reportWords } from '@carwash/core/notices';
 import { addDays, shopClock, shopDay, shopInstant, type Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import { now } from '../clock';
 import { newMembersOn } from '../customers/new-members';
 import type { Db } from '../database/db';
-import type { Api } from '../http/api';
 import { notifyOwner } from '../inbox/notify';
 import { sumTakings, takingsByStaff } from '../ledger/takings';
 import { queueNotice } from '../official-account/queue';
@@ -59,27 +57,4 @@ export async function sendDailyReports(db: Db, stopping?: AbortSignal): Promise<
     for (const { id } of due) await report(db, id, date, clock);
     if (due.length < SHOPS_PER_QUERY) return;
   }
-}
-
-export function dailyReportRoutes(api: Api, db: Db): void {
-  const settingsOf = (shopId: string) =>
-    db
-      .selectFrom('shops')
-      .select(['dailyReportEnabled as enabled', 'dailyReportTime as time'])
-      .where('id', '=', shopId)
-      .executeTakeFirstOrThrow();
-
-  api.on(getDailyReport, ({ caller }) => settingsOf(caller.shop.id));
-
-  api.on(editDailyReport, async ({ caller, body: { enabled, time } }) => {
-    await db
-      .updateTable('shops')
-      .set((shop) => ({
-        dailyReportEnabled: enabled ?? shop.ref('dailyReportEnabled'),
-        dailyReportTime: time ?? shop.ref('dailyReportTime'),
-      }))
-      .where('id', '=', caller.shop.id)
-      .execute();
-    return settingsOf(caller.shop.id);
-  });
 }

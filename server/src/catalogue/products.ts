@@ -7,12 +7,12 @@ import {
 } from '@carwash/core/api/catalogue';
 import { check } from '@carwash/core/problems';
 import { found, Refusal } from '@carwash/core/refusals';
-import { changes, recordActivity } from '../activity/record';
+import { recordActivity, recordEdit } from '../activity/record';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
 import { page } from '../http/paging';
 import { newId } from '../ids';
-import { lockService } from './services';
+import { lockService, oneEditAtATime } from './services';
 
 const shopProducts = (db: Db, shopId: string) =>
   db.selectFrom('products').selectAll().where('shopId', '=', shopId).where('archived', '=', false);
@@ -39,6 +39,7 @@ export function productRoutes(api: Api, db: Db): void {
 
   api.on(editProduct, ({ caller: { staff }, params, body }) =>
     db.transaction().execute(async (trx) => {
+      await oneEditAtATime(trx, staff.shopId);
       const product = await lockProduct(trx, staff.shopId, params.id);
       const terms = check(productTerms, { ...product, ...body });
       if (!terms.ok) throw new Refusal('invalid', { fields: terms.fields });
@@ -46,13 +47,8 @@ export function productRoutes(api: Api, db: Db): void {
       if (serviceId && (active || serviceId !== product.serviceId)) {
         await lockService(trx, staff.shopId, serviceId);
       }
-      const changed = changes(product, terms.value);
-      if (!changed) return product;
-      await recordActivity(trx, staff, {
-        action: 'product_edited',
-        subject: product.name,
-        ...changed,
-      });
+      const entry = { action: 'product_edited', subject: product.name };
+      if (!(await recordEdit(trx, staff, entry, product, terms.value))) return product;
       await trx.updateTable('products').set(terms.value).where('id', '=', product.id).execute();
       return { ...product, ...terms.value };
     }),

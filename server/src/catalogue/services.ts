@@ -1,13 +1,17 @@
 import { addService, editService, listServices, removeService } from '@carwash/core/api/catalogue';
 import { found } from '@carwash/core/refusals';
-import { changes, recordActivity } from '../activity/record';
+import { recordActivity, recordEdit } from '../activity/record';
 import type { Db } from '../database/db';
+import { takeTurn } from '../database/locks';
 import type { Api } from '../http/api';
 import { page } from '../http/paging';
 import { newId } from '../ids';
 
 const shopServices = (db: Db, shopId: string) =>
   db.selectFrom('services').selectAll().where('shopId', '=', shopId);
+
+/** For edits that lock both a service and a product, since they meet the two in opposite orders. */
+export const oneEditAtATime = (trx: Db, shopId: string) => takeTurn(trx, `catalogue ${shopId}`);
 
 export const lockService = async (trx: Db, shopId: string, id: string) =>
   found(
@@ -39,13 +43,8 @@ export function serviceRoutes(api: Api, db: Db): void {
   api.on(editService, ({ caller: { staff }, params, body }) =>
     db.transaction().execute(async (trx) => {
       const service = await lockService(trx, staff.shopId, params.id);
-      const changed = changes(service, body);
-      if (!changed) return service;
-      await recordActivity(trx, staff, {
-        action: 'service_edited',
-        subject: service.name,
-        ...changed,
-      });
+      const entry = { action: 'service_edited', subject: service.name };
+      if (!(await recordEdit(trx, staff, entry, service, body))) return service;
       await trx.updateTable('services').set(body).where('id', '=', service.id).execute();
       return { ...service, ...body };
     }),
@@ -53,6 +52,7 @@ export function serviceRoutes(api: Api, db: Db): void {
 
   api.on(removeService, ({ caller: { staff }, params }) =>
     db.transaction().execute(async (trx) => {
+      await oneEditAtATime(trx, staff.shopId);
       const { id, name, priceFen } = await lockService(trx, staff.shopId, params.id);
       await recordActivity(trx, staff, {
         action: 'service_removed',

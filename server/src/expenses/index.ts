@@ -1,6 +1,6 @@
 import { addExpense, editExpense, listExpenses, removeExpense } from '@carwash/core/api/expenses';
 import { found } from '@carwash/core/refusals';
-import { changes, recordActivity } from '../activity/record';
+import { recordActivity, recordEdit } from '../activity/record';
 import type { Db } from '../database/db';
 import { page } from '../http/paging';
 import { newId } from '../ids';
@@ -30,13 +30,8 @@ export const expenses: Subject = {
     api.on(editExpense, ({ caller: { staff }, params, body }) =>
       db.transaction().execute(async (trx) => {
         const expense = await lockExpense(trx, staff.shopId, params.id);
-        const changed = changes(expense, body);
-        if (!changed) return expense;
-        await recordActivity(trx, staff, {
-          action: 'expense_edited',
-          subject: expense.category,
-          ...changed,
-        });
+        const entry = { action: 'expense_edited', subject: expense.category };
+        if (!(await recordEdit(trx, staff, entry, expense, body))) return expense;
         await trx.updateTable('expenses').set(body).where('id', '=', expense.id).execute();
         return { ...expense, ...body };
       }),

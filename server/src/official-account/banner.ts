@@ -1,7 +1,10 @@
 import { getBanner, removeBanner, setBanner } from '@carwash/core/api/official-account';
 import { BANNER_LONG_SIDE, MAX_BANNER_BYTES } from '@carwash/core/official-account';
 import { found } from '@carwash/core/refusals';
+import { countPhoto } from '../accounts/limits';
+import { recordActivity } from '../activity/record';
 import type { Context } from '../context';
+import type { Db } from '../database/db';
 import type { Api } from '../http/api';
 import { readUpload } from '../http/upload';
 import { newId } from '../ids';
@@ -18,23 +21,36 @@ async function asBanner(file: Buffer): Promise<Buffer> {
     .toBuffer();
 }
 
+/** False when the shop had none. */
+export async function dropBanner(db: Db, shopId: string): Promise<boolean> {
+  const dropping = db.deleteFrom('oaBanners').where('shopId', '=', shopId);
+  return (await dropping.executeTakeFirstOrThrow()).numDeletedRows > 0n;
+}
+
 export function bannerRoutes(api: Api, context: Context): void {
   const { db } = context;
 
-  api.on(setBanner, async ({ caller: { shop }, request }) => {
+  api.on(setBanner, async ({ caller: { shop, staff }, request }) => {
+    await countPhoto(db, shop.id);
     const jpeg = await asBanner(await readUpload(request, setBanner.upload, MAX_BANNER_BYTES));
     const banner = { id: newId(), jpeg };
-    await db
-      .insertInto('oaBanners')
-      .values({ shopId: shop.id, ...banner })
-      .onConflict((conflict) => conflict.column('shopId').doUpdateSet(banner))
-      .execute();
+    await db.transaction().execute(async (trx) => {
+      await recordActivity(trx, staff, { action: 'banner_changed' });
+      await trx
+        .insertInto('oaBanners')
+        .values({ shopId: shop.id, ...banner })
+        .onConflict((conflict) => conflict.column('shopId').doUpdateSet(banner))
+        .execute();
+    });
     return describeAccount(context, shop.id);
   });
 
-  api.on(removeBanner, async ({ caller }) => {
-    await db.deleteFrom('oaBanners').where('shopId', '=', caller.shop.id).execute();
-  });
+  api.on(removeBanner, ({ caller: { shop, staff } }) =>
+    db.transaction().execute(async (trx) => {
+      if (await dropBanner(trx, shop.id))
+        await recordActivity(trx, staff, { action: 'banner_removed' });
+    }),
+  );
 
   api.on(getBanner, async ({ params, reply }) => {
     const banner = await db

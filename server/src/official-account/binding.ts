@@ -51,6 +51,13 @@ async function switchAccount(trx: Db, shopId: string, appId: string | null) {
   return previous;
 }
 
+/** Forgets the account's secrets and every link to it. Gives the AppID that was bound, if any. */
+export async function unbind(trx: Db, shopId: string): Promise<string | null> {
+  const previous = await switchAccount(trx, shopId, null);
+  await trx.deleteFrom('officialAccounts').where('shopId', '=', shopId).execute();
+  return previous;
+}
+
 export function bindingRoutes(api: Api, context: Context): void {
   const { db, secretKey } = context;
 
@@ -85,10 +92,8 @@ export function bindingRoutes(api: Api, context: Context): void {
 
   api.on(unbindOfficialAccount, ({ caller: { staff, shop } }) =>
     db.transaction().execute(async (trx) => {
-      const previous = await switchAccount(trx, shop.id, null);
-      if (!previous) return;
-      await trx.deleteFrom('officialAccounts').where('shopId', '=', shop.id).execute();
-      await recordActivity(trx, staff, { action: 'account_unbound', subject: previous });
+      const subject = await unbind(trx, shop.id);
+      if (subject) await recordActivity(trx, staff, { action: 'account_unbound', subject });
     }),
   );
 

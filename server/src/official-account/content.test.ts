@@ -98,4 +98,8 @@ it('serves the banner small, upright and without its metadata, also from a backu
   expect((await upload(Buffer.from(drawing))).fields.photo.code).toBe('bad_picture');
   await shop.call('DELETE', '/official-account/banner');
   expect((await fetch(server.url + bannerPath)).status).toBe(404);
+  expect((await shop.call('GET', '/activity?limit=2')).items).toMatchObject([
+    { action: 'banner_removed' },
+    { action: 'banner_changed' },
+  ]);
 }, 120_000);

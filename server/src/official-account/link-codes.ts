@@ -42,8 +42,8 @@ async function makeLinkCode(
   return { url, expiresAt };
 }
 
-const findMember = async (db: Db, shopId: string, id: string) =>
-  found(
+async function findMember(db: Db, shopId: string, id: string) {
+  const { name, plate, oaOpenId } = found(
     await db
       .selectFrom('customers')
       .select(['name', 'oaOpenId'])
@@ -59,24 +59,29 @@ const findMember = async (db: Db, shopId: string, id: string) =>
       .where('shopId', '=', shopId)
       .executeTakeFirst(),
   );
+  return { subject: name ?? plate ?? '', linked: oaOpenId !== null };
+}
 
 export function linkRoutes(api: Api, context: Context): void {
   const { db } = context;
 
-  api.on(makeMemberLinkCode, async ({ caller: { shop }, params: { id } }) => {
-    await findMember(db, shop.id, id);
-    return makeLinkCode(context, shop.id, id);
+  api.on(makeMemberLinkCode, async ({ caller: { shop, staff }, params: { id } }) => {
+    const { subject, linked } = await findMember(db, shop.id, id);
+    const code = await makeLinkCode(context, shop.id, id);
+    // Whoever scans it ends the present link, as unlinking would.
+    if (linked) await recordActivity(db, staff, { action: 'member_relinking', subject });
+    return code;
   });
 
   api.on(makeOwnerLinkCode, ({ caller }) => makeLinkCode(context, caller.shop.id, null));
 
   api.on(unlinkMember, ({ caller: { shop, staff }, params: { id } }) =>
     db.transaction().execute(async (trx) => {
-      const { name, plate, oaOpenId } = await findMember(trx, shop.id, id);
-      if (oaOpenId === null) return;
+      const { subject, linked } = await findMember(trx, shop.id, id);
+      if (!linked) return;
       await trx.updateTable('customers').set({ oaOpenId: null }).where('id', '=', id).execute();
       // Notices are how a member sees a wrong charge, so the owner can see who stopped them.
-      await recordActivity(trx, staff, { action: 'member_unlinked', subject: name ?? plate ?? '' });
+      await recordActivity(trx, staff, { action: 'member_unlinked', subject });
     }),
   );
 

@@ -10,7 +10,7 @@ import { may } from '@carwash/core/permissions';
 import { Refusal } from '@carwash/core/refusals';
 import { MINUTE_MS } from '@carwash/core/shop-time';
 import { countAttempt, limitFailures } from '../accounts/attempts';
-import { recordActivity } from '../activity/record';
+import { recordActivity, recordEdit } from '../activity/record';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
 import { page } from '../http/paging';
@@ -31,7 +31,16 @@ export function messagingRoutes(api: Api, { db, signals }: Context): void {
     if (signature !== undefined && !may(staff, 'owner')) throw new Refusal('no_permission');
     await db.transaction().execute(async (trx) => {
       const account = trx.updateTable('smsAccounts').where('shopId', '=', shop.id);
-      if (signature !== undefined) await account.set({ signature }).execute();
+      if (signature !== undefined) {
+        const was = await trx
+          .selectFrom('smsAccounts')
+          .select('signature')
+          .where('shopId', '=', shop.id)
+          .forNoKeyUpdate()
+          .executeTakeFirstOrThrow();
+        await recordEdit(trx, staff, { action: 'signature_changed' }, was, { signature });
+        await account.set({ signature }).execute();
+      }
       if (smsEnabled === undefined) return;
       const toggle = account.set({ enabled: smsEnabled }).where('enabled', '<>', smsEnabled);
       if ((await toggle.executeTakeFirstOrThrow()).numUpdatedRows === 0n) return;

@@ -27,7 +27,7 @@ export const usableInvites = (db: Db) =>
     .where('wrongCodes', '<', MOST_WRONG_CODES)
     .where('expiresAt', '>', now().toISOString());
 
-const withdrawing = (db: Db, shopId: string) =>
+export const withdrawingInvites = (db: Db, shopId: string) =>
   db
     .updateTable('invites')
     .set({ status: 'withdrawn' })
@@ -47,7 +47,7 @@ export function inviteRoutes(api: Api, { db, secretKey }: Context): void {
     db.transaction().execute(async (trx) => {
       // Two invites made at once must not both stay open.
       await lockUser(trx, staff.userId);
-      await withdrawing(trx, staff.shopId).where('email', '=', email).execute();
+      await withdrawingInvites(trx, staff.shopId).where('email', '=', email).execute();
       const createdAt = now();
       const invite = await trx
         .insertInto('invites')
@@ -79,7 +79,7 @@ export function inviteRoutes(api: Api, { db, secretKey }: Context): void {
   api.on(withdrawInvite, ({ caller: { staff }, params }) =>
     db.transaction().execute(async (trx) => {
       const { email, permissions } = found(
-        await withdrawing(trx, staff.shopId)
+        await withdrawingInvites(trx, staff.shopId)
           .where('id', '=', params.id)
           .returning(['email', 'permissions'])
           .executeTakeFirst(),
