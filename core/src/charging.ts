@@ -33,13 +33,13 @@ export interface Outcome<After = CardState> {
   after: After;
 }
 
-export interface ProductFacts extends CardTerms {
+interface ProductFacts extends CardTerms {
   priceFen: number;
   bonusFen: number;
   validDays: number | null;
 }
 
-export interface ServiceFacts {
+interface ServiceFacts {
   id: string;
   priceFen: number;
 }
@@ -150,7 +150,7 @@ export function refund(card: CardFacts, today: Day): Outcome {
 /** A wrong issue is refunded instead, and a refund is final. */
 export const isReversibleKind = (kind: TransactionKind) => kind !== 'issue' && kind !== 'refund';
 
-export interface Reversible extends Movement {
+interface Reversible extends Movement {
   kind: TransactionKind;
   reversesId: string | null;
   reversedById: string | null;

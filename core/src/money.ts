@@ -2,7 +2,7 @@ import type { ProblemCode } from './problems';
 
 export const MAX_AMOUNT_FEN = 100_000_000;
 
-export type ParsedYuan = { ok: true; fen: number } | { ok: false; problem: ProblemCode };
+type ParsedYuan = { ok: true; fen: number } | { ok: false; problem: ProblemCode };
 
 const YUAN = /^(-?)(\d{1,3}(?:,\d{3})+|\d*)(?:\.(\d*))?$/;
 
@@ -26,11 +26,14 @@ export function parseYuan(typed: string): ParsedYuan {
   return fen > MAX_AMOUNT_FEN ? { ok: false, problem: 'amount_too_large' } : { ok: true, fen };
 }
 
-/** `123456` → `1234.56`: for fields, texts and receipts. */
+/** `123456` → `1234.56`: for fields. */
 export function yuanDigits(fen: number): string {
   const digits = String(Math.abs(fen)).padStart(3, '0');
   return `${fen < 0 ? '-' : ''}${digits.slice(0, -2)}.${digits.slice(-2)}`;
 }
+
+/** `123456` → `1234.56元`: for customers. Many receipt printers have no "¥". */
+export const chineseYuan = (fen: number): string => `${yuanDigits(fen)}元`;
 
 /** `123456` → `¥1,234.56`: for screens. */
 export function formatYuan(fen: number): string {

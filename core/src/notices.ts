@@ -1,9 +1,9 @@
 // What the official account tells members and owners, and how it fits WeChat's templates.
 import type { Transaction } from './api/ledger';
-import { yuanDigits } from './money';
+import { chineseYuan } from './money';
 import { FINAL_REMINDER_DAYS, type NoticeField, type NoticeKind } from './official-account';
-import { addDays, shopClock, shopDay, type Day } from './shop-time';
-import { shorten, type TextedTransaction } from './texts';
+import { addDays, dayAndClock, type Day } from './shop-time';
+import { leftFen, shorten, type TextedTransaction } from './texts';
 
 export interface NoticeWords<K extends NoticeKind = NoticeKind> {
   template: K;
@@ -14,22 +14,19 @@ export interface NoticeWords<K extends NoticeKind = NoticeKind> {
 
 type Facts<K extends NoticeKind> = Record<NoticeField<K>, string>;
 
-const yuan = (fen: number) => `${yuanDigits(fen)}元`;
-
 export function usageWords(
   shop: string,
   wash: TextedTransaction & Pick<Transaction, 'cardName' | 'createdAt'>,
 ): NoticeWords<'usage'> {
   const counted = wash.usesDelta !== 0;
-  const leftFen = (wash.balanceAfterFen ?? 0) + (wash.bonusAfterFen ?? 0);
   const facts: Facts<'usage'> = {
     shop,
     plate: wash.plate ?? '',
     service: wash.serviceName ?? '',
     card: wash.cardName ?? '',
-    amount: counted ? `${-wash.usesDelta}次` : yuan(wash.amountFen),
-    balance: counted ? `${wash.usesAfter ?? 0}次` : yuan(leftFen),
-    time: `${shopDay(wash.createdAt)} ${shopClock(wash.createdAt)}`,
+    amount: counted ? `${-wash.usesDelta}次` : chineseYuan(wash.amountFen),
+    balance: counted ? `${wash.usesAfter ?? 0}次` : chineseYuan(leftFen(wash)),
+    time: dayAndClock(wash.createdAt),
   };
   const body = `${facts.plate} ${facts.service}，消费${facts.amount}，剩余${facts.balance}。`;
   return { template: 'usage', facts, body };
@@ -53,7 +50,7 @@ export function reportWords(
   const facts: Facts<'report'> = {
     shop,
     date: day.date,
-    revenue: yuan(day.revenueFen),
+    revenue: chineseYuan(day.revenueFen),
     washes: String(day.washes),
     newMembers: String(day.newMembers),
   };

@@ -76,7 +76,7 @@ function problemOf(issue: z.core.$ZodIssue): Problem {
 }
 
 export type FieldProblems = Record<string, Problem>;
-export type Checked<T> = { ok: true; value: T } | { ok: false; fields: FieldProblems };
+type Checked<T> = { ok: true; value: T } | { ok: false; fields: FieldProblems };
 
 const MOST_FIELDS_REPORTED = 20;
 

@@ -1,6 +1,6 @@
 import type { Transaction } from './api/ledger';
-import { yuanDigits } from './money';
-import { shopClock, shopDay } from './shop-time';
+import { chineseYuan } from './money';
+import { dayAndClock } from './shop-time';
 
 export type ReceiptLine = [label: string, value: string];
 
@@ -20,10 +20,6 @@ const titles = {
 
 const methods = { cash: '现金', qr: '扫码' };
 
-// Printers without the four-byte characters of GB18030 have no "¥".
-const yuan = (fen: number) => `${yuanDigits(fen)}元`;
-const dayAndClock = (instant: Date | string) => `${shopDay(instant)} ${shopClock(instant)}`;
-
 type MaybeLine = [label: string, value: string | false | null | undefined];
 
 function moved({
@@ -34,8 +30,8 @@ function moved({
   reversesId,
 }: Transaction): MaybeLine[] {
   const uses = usesDelta !== 0 && `${Math.abs(usesDelta)}次`;
-  const amount = yuan(Math.abs(amountFen));
-  const bonus = bonusDeltaFen !== 0 && yuan(Math.abs(bonusDeltaFen));
+  const amount = chineseYuan(Math.abs(amountFen));
+  const bonus = bonusDeltaFen !== 0 && chineseYuan(Math.abs(bonusDeltaFen));
   if (kind === 'redeem') {
     return [
       [reversesId ? '退回卡内' : '本次扣除', uses || amount],
@@ -61,8 +57,8 @@ function leftOnCard(entry: Transaction): MaybeLine[] {
   const expiry: MaybeLine = ['有效期至', entry.expiresAfter];
   if (entry.usesAfter !== null) return [['剩余次数', `${entry.usesAfter}次`], expiry];
   return [
-    ['卡内余额', yuan(entry.balanceAfterFen ?? 0)],
-    ['赠送余额', !!entry.bonusAfterFen && yuan(entry.bonusAfterFen)],
+    ['卡内余额', chineseYuan(entry.balanceAfterFen ?? 0)],
+    ['赠送余额', !!entry.bonusAfterFen && chineseYuan(entry.bonusAfterFen)],
     expiry,
   ];
 }

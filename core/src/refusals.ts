@@ -1,4 +1,5 @@
-import { problemText, type FieldProblems, type Problem } from './problems';
+import type { z } from 'zod';
+import { check, problemText, type FieldProblems, type Problem, type ProblemCode } from './problems';
 
 /** Every error that the API answers with: HTTP status and English message. The app translates by code. */
 export const refusals = {
@@ -128,4 +129,14 @@ export class Refusal extends Error {
 export function found<T>(row: T | null | undefined): T {
   if (row === null || row === undefined) throw new Refusal('not_found');
   return row;
+}
+
+export const invalidField = (name: string, code: ProblemCode): Refusal =>
+  new Refusal('invalid', { fields: { [name]: { code } } });
+
+/** The checked value, or a 400 that names each field's problem. */
+export function valid<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  const checked = check(schema, input);
+  if (!checked.ok) throw new Refusal('invalid', { fields: checked.fields });
+  return checked.value;
 }

@@ -51,7 +51,7 @@ export type SavedCustomer<Word = string> = [
   ][],
 ];
 
-export interface Part {
+interface Part {
   customers: SavedCustomer[];
   /** Stamps of those who did not fit, so that they are not downloaded again. */
   leftOut: number[];

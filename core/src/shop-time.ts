@@ -16,6 +16,10 @@ export const shopDay = (instant: Date | string): Day => wallClock(instant).slice
 /** `HH:mm` on the shop's clock. */
 export const shopClock = (instant: Date | string): string => wallClock(instant).slice(11, 16);
 
+/** `YYYY-MM-DD HH:mm` on the shop's clock. */
+export const dayAndClock = (instant: Date | string): string =>
+  `${shopDay(instant)} ${shopClock(instant)}`;
+
 /** Reads `8:00`, `8：00`, `8.00` and `0800` as `08:00`. */
 export const readClock = (typed: string): string =>
   typed

@@ -1,5 +1,5 @@
 import type { Transaction } from './api/ledger';
-import { yuanDigits } from './money';
+import { chineseYuan } from './money';
 import { MAX_PLATE_LENGTH } from './plates';
 
 export const TEXT_FEE_FEN = 5;
@@ -48,14 +48,18 @@ function startOf(name: string): string {
 export const signatureOf = ({ signature, shopName }: TextSender): string =>
   startOf(withoutBrackets(signature ?? shopName)) || '洗车会员';
 
+/** Principal and bonus together. */
+export const leftFen = ({ balanceAfterFen, bonusAfterFen }: TextedTransaction): number =>
+  (balanceAfterFen ?? 0) + (bonusAfterFen ?? 0);
+
 function outcome(transaction: TextedTransaction): string {
-  const { amountFen, usesDelta, usesAfter, balanceAfterFen, bonusAfterFen } = transaction;
+  const { amountFen, usesDelta, usesAfter } = transaction;
   const reversed = transaction.reversesId !== null;
   if (usesDelta !== 0) {
     return `${reversed ? '已撤销，退回' : '使用'}${Math.abs(usesDelta)}次，剩余${usesAfter ?? 0}次。`;
   }
-  const left = yuanDigits((balanceAfterFen ?? 0) + (bonusAfterFen ?? 0));
-  return `${reversed ? '已撤销，退回' : '消费'}${yuanDigits(Math.abs(amountFen))}元，余额${left}元。`;
+  const left = chineseYuan(leftFen(transaction));
+  return `${reversed ? '已撤销，退回' : '消费'}${chineseYuan(Math.abs(amountFen))}，余额${left}。`;
 }
 
 /** What a member is told of a redemption or its reversal. Names give way so that it is one segment. */

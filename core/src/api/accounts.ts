@@ -4,7 +4,7 @@ import { plans } from '../plan';
 import { email, line, name, out } from './fields';
 import { route } from './route';
 
-export const password = z.string().min(8).max(200);
+const password = z.string().min(8).max(200);
 
 export const userSchema = z.object({ id: out.id, email: z.string(), name: z.string() });
 export type User = z.output<typeof userSchema>;

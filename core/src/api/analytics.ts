@@ -4,7 +4,7 @@ import type { Day } from '../shop-time';
 import { clockTime, day, out } from './fields';
 import { route } from './route';
 
-export const MAX_RANGE_YEARS = 5;
+const MAX_RANGE_YEARS = 5;
 
 const yearsLater = (date: Day, years: number) =>
   `${Number(date.slice(0, 4)) + years}${date.slice(4)}`;

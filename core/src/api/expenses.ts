@@ -12,7 +12,7 @@ export const expenseSchema = z.object({
 });
 export type Expense = z.output<typeof expenseSchema>;
 
-export const expenseFields = z.object({
+const expenseFields = z.object({
   category: name,
   amountFen: fen.min(1, { error: 'amount_zero' }),
   date: day,

@@ -2,18 +2,12 @@ import { z } from 'zod';
 import { id, out, pageOf, pageQuery } from './fields';
 import { route } from './route';
 
-export const noticeKinds = [
-  'refund',
-  'reversal',
-  'phone_changed',
-  'sms_low',
-  'daily_report',
-] as const;
-export type NoticeKind = (typeof noticeKinds)[number];
+const inboxKinds = ['refund', 'reversal', 'phone_changed', 'sms_low', 'daily_report'] as const;
+export type InboxKind = (typeof inboxKinds)[number];
 
 export const noticeSchema = z.object({
   id: out.id,
-  kind: z.enum(noticeKinds),
+  kind: z.enum(inboxKinds),
   /** The values that the app words the notice from, such as `staffName` and `amountFen`. */
   data: z.record(z.string(), z.union([z.string(), z.number(), z.null()])),
   readAt: out.instant.nullable(),

@@ -7,7 +7,7 @@ import {
   utf8Length,
 } from '../official-account';
 import { problem } from '../problems';
-import { byId, id, line, orElse, orNull, out, paragraph } from './fields';
+import { byId, line, orElse, orNull, out, paragraph } from './fields';
 import { route } from './route';
 
 /** Text that WeChat limits by its UTF-8 bytes. */
@@ -75,7 +75,7 @@ export type MenuButton = z.output<typeof menuButtonSchema>;
 
 const menu = z.array(menuButtonSchema).max(MENU_LIMITS.buttons);
 
-const verifyFile = z.object({
+export const verifyFile = z.object({
   name: copied(64, (text) => text.replace(/^MP_verify_|\.txt$/gi, '')),
   text: copied(200),
 });
@@ -209,48 +209,4 @@ export const unlinkOwner = route({
   path: '/official-account/owner-link',
   summary: 'Stop sending the daily report to WeChat',
   access: 'owner',
-});
-
-const ofShop = z.object({ shopId: id });
-const signedPart = z.string().max(200);
-const signed = z.object({ timestamp: signedPart, nonce: signedPart });
-
-export const checkCallback = route({
-  method: 'GET',
-  path: '/public/shops/:shopId/wechat',
-  summary: "WeChat's check of the callback address",
-  access: 'public',
-  params: ofShop,
-  query: signed.extend({ signature: signedPart, echostr: signedPart }),
-  produces: 'text/plain',
-});
-
-export const receiveCallback = route({
-  method: 'POST',
-  path: '/public/shops/:shopId/wechat',
-  summary: "An event from WeChat, encrypted as the account's safe mode does",
-  access: 'public',
-  params: ofShop,
-  query: signed.extend({ msg_signature: signedPart }),
-  consumes: 'text/xml',
-  produces: 'text/xml',
-});
-
-export const getBanner = route({
-  method: 'GET',
-  path: '/public/shops/:shopId/banner',
-  summary: "The shop's banner",
-  access: 'public',
-  params: ofShop,
-  produces: 'image/jpeg',
-});
-
-export const getVerifyFile = route({
-  method: 'GET',
-  path: '/MP_verify_:name.txt',
-  atRoot: true,
-  summary: 'The file by which WeChat checks that an account may use this domain',
-  access: 'public',
-  params: verifyFile.pick({ name: true }),
-  produces: 'text/plain',
 });

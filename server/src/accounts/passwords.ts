@@ -1,5 +1,5 @@
 import { changePassword, confirmReset, requestReset } from '@carwash/core/api/accounts';
-import { Refusal } from '@carwash/core/refusals';
+import { invalidField, Refusal } from '@carwash/core/refusals';
 import type { Context } from '../context';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
@@ -22,8 +22,7 @@ async function setPassword(trx: Db, userId: string, passwordHash: string, keptSe
     .execute();
 }
 
-const wrongPassword = () =>
-  new Refusal('invalid', { fields: { currentPassword: { code: 'invalid' } } });
+const wrongPassword = () => invalidField('currentPassword', 'invalid');
 
 export function passwordRoutes(api: Api, context: Context): void {
   const { db, log, settings } = context;

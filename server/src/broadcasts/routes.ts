@@ -1,5 +1,5 @@
 import * as routes from '@carwash/core/api/broadcasts';
-import { found, Refusal } from '@carwash/core/refusals';
+import { found, invalidField, Refusal } from '@carwash/core/refusals';
 import { MINUTE_MS } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import { recordActivity } from '../activity/record';
@@ -56,7 +56,7 @@ export function broadcastRoutes(api: Api, context: Context): void {
     const { shopId } = staff;
     const chosenTime = body.sendAt ? new Date(body.sendAt) : null;
     if (chosenTime && chosenTime.getTime() < now().getTime() - GRACE_MS) {
-      throw new Refusal('invalid', { fields: { sendAt: { code: 'in_the_past' } } });
+      throw invalidField('sendAt', 'in_the_past');
     }
     const groupIds = [...new Set(body.groupIds)].sort();
     await requireGroups(db, shopId, groupIds);

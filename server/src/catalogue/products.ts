@@ -5,8 +5,7 @@ import {
   productTerms,
   removeProduct,
 } from '@carwash/core/api/catalogue';
-import { check } from '@carwash/core/problems';
-import { found, Refusal } from '@carwash/core/refusals';
+import { found, valid } from '@carwash/core/refusals';
 import { recordActivity, recordEdit } from '../activity/record';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
@@ -41,16 +40,15 @@ export function productRoutes(api: Api, db: Db): void {
     db.transaction().execute(async (trx) => {
       await oneEditAtATime(trx, staff.shopId);
       const product = await lockProduct(trx, staff.shopId, params.id);
-      const terms = check(productTerms, { ...product, ...body });
-      if (!terms.ok) throw new Refusal('invalid', { fields: terms.fields });
-      const { serviceId, active } = terms.value;
+      const terms = valid(productTerms, { ...product, ...body });
+      const { serviceId, active } = terms;
       if (serviceId && (active || serviceId !== product.serviceId)) {
         await lockService(trx, staff.shopId, serviceId);
       }
       const entry = { action: 'product_edited', subject: product.name };
-      if (!(await recordEdit(trx, staff, entry, product, terms.value))) return product;
-      await trx.updateTable('products').set(terms.value).where('id', '=', product.id).execute();
-      return { ...product, ...terms.value };
+      if (!(await recordEdit(trx, staff, entry, product, terms))) return product;
+      await trx.updateTable('products').set(terms).where('id', '=', product.id).execute();
+      return { ...product, ...terms };
     }),
   );
 

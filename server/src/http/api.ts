@@ -1,8 +1,7 @@
 import { id } from '@carwash/core/api/fields';
 import type { Answer, Received, Route } from '@carwash/core/api/route';
 import { may } from '@carwash/core/permissions';
-import { check } from '@carwash/core/problems';
-import { Refusal } from '@carwash/core/refusals';
+import { invalidField, Refusal, valid } from '@carwash/core/refusals';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Db } from '../database/db';
@@ -51,12 +50,8 @@ function refusalFor(route: Route, { staff, shop }: Account): Refusal | undefined
   return writes && shop?.plan === 'expired' ? new Refusal('read_only') : undefined;
 }
 
-function valid(schema: z.ZodType | undefined, input: unknown): unknown {
-  if (!schema) return undefined;
-  const checked = check(schema, input ?? {});
-  if (!checked.ok) throw new Refusal('invalid', { fields: checked.fields });
-  return checked.value;
-}
+const part = (schema: z.ZodType | undefined, input: unknown) =>
+  schema && valid(schema, input ?? {});
 
 const documented = (route: Route) => ({
   summary: route.summary,
@@ -99,14 +94,12 @@ export function createApi(app: FastifyInstance, db: Db): Api {
     try {
       // A JSON route would take a form for an empty edit, or for its own fields.
       const form = FORM_TYPE.exec(request.headers['content-type'] ?? '')?.[1]?.toLowerCase();
-      if (form && form !== route.consumes)
-        throw new Refusal('invalid', { fields: { body: { code: 'invalid' } } });
-      const headers = valid(route.keyed && keyHeader, request.headers);
+      if (form && form !== route.consumes) throw invalidField('body', 'invalid');
       return {
-        key: (headers as z.output<typeof keyHeader> | undefined)?.['idempotency-key'],
-        params: valid(route.params, request.params),
-        query: valid(route.query, request.query),
-        body: valid(route.body, request.body),
+        key: route.keyed && valid(keyHeader, request.headers)['idempotency-key'],
+        params: part(route.params, request.params),
+        query: part(route.query, request.query),
+        body: part(route.body, request.body),
       };
     } catch (error) {
       throw (await repeatsKey(route, request)) ? new Refusal('key_reused') : error;

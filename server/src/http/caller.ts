@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { Staff, User } from '@carwash/core/api/accounts';
 import { currentPlan, type Plan } from '@carwash/core/plan';
 import { Refusal } from '@carwash/core/refusals';
@@ -7,6 +6,7 @@ import { now } from '../clock';
 import { batched, batchStatement } from '../database/batched';
 import type { Db } from '../database/db';
 import { isDatabaseUnavailable } from '../database/errors';
+import { hashToken } from '../tokens';
 
 export const TOKEN_LIFE_MS = 30 * DAY_MS;
 
@@ -30,10 +30,6 @@ export interface Member extends Account {
   staff: Staff;
   shop: CallerShop;
 }
-
-/** Tokens and codes are long and random, so a fast hash protects them. */
-export const hashToken = (token: string): string =>
-  createHash('sha256').update(token).digest('base64url');
 
 const readSessions = batchStatement<Account & { lastUsedAt: string }>(
   'sessions',

@@ -1,4 +1,4 @@
-import { Refusal } from '@carwash/core/refusals';
+import { invalidField, Refusal } from '@carwash/core/refusals';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/errors';
 
@@ -6,7 +6,7 @@ function asRefusal(error: FastifyError | Refusal): Refusal {
   if (error instanceof Refusal) return error;
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');
-  if (statusCode < 500) return new Refusal('invalid', { fields: { body: { code: 'invalid' } } });
+  if (statusCode < 500) return invalidField('body', 'invalid');
   return new Refusal(isDatabaseUnavailable(error) ? 'unavailable' : 'internal');
 }
 

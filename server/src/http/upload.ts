@@ -1,4 +1,4 @@
-import { Refusal } from '@carwash/core/refusals';
+import { invalidField, Refusal } from '@carwash/core/refusals';
 import type { FastifyError, FastifyRequest } from 'fastify';
 
 /** Room for the part's headers and any small fields beside the file. */
@@ -21,8 +21,8 @@ export async function readUpload(
     }
   } catch (error) {
     if ((error as FastifyError).code === 'FST_REQ_FILE_TOO_LARGE') throw new Refusal('too_large');
-    throw new Refusal('invalid', { fields: { body: { code: 'invalid' } } });
+    throw invalidField('body', 'invalid');
   }
-  if (!file?.length) throw new Refusal('invalid', { fields: { [field]: { code: 'required' } } });
+  if (!file?.length) throw invalidField(field, 'required');
   return file;
 }

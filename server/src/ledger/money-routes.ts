@@ -1,48 +1,12 @@
 import * as routes from '@carwash/core/api/ledger';
 import * as rules from '@carwash/core/charging';
 import { found, Refusal } from '@carwash/core/refusals';
-import type { Day } from '@carwash/core/shop-time';
-import type { z } from 'zod';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { newId } from '../ids';
 import { reportCorrection, reversal } from './corrections';
 import type { Facts } from './facts';
-import type { Decision } from './operation';
+import { issuing, paid, sold } from './sales';
 import { createSettler } from './settle';
-
-const paid = ({ method, reference }: z.output<typeof routes.payment>) => ({
-  paymentMethod: method,
-  paymentReference: reference ?? null,
-});
-
-const sold = (product: NonNullable<Facts['product']>, today: Day) => ({
-  productId: product.id,
-  productName: product.name,
-  saleExpiresAt: rules.expiryOfSale(product, today),
-});
-
-interface Sale {
-  customerId: string;
-  staffId: string;
-  payment: z.output<typeof routes.payment>;
-}
-
-export function issuing(
-  product: NonNullable<Facts['product']>,
-  { customerId, staffId, payment }: Sale,
-  today: Day,
-  at: string,
-): Decision {
-  const { type, name, uses, serviceId, serviceName, shopId } = product;
-  const terms = { productId: product.id, type, name, uses, serviceId, serviceName };
-  return {
-    ...rules.issue(product, today),
-    kind: 'issue',
-    card: { id: newId(), shopId, customerId, issuedBy: staffId, ...terms, createdAt: at },
-    details: { ...sold(product, today), ...paid(payment) },
-  };
-}
 
 /** A service that is off sale can still be had with a card that was sold for it. */
 function wash(facts: Facts) {

@@ -1,4 +1,5 @@
-import { getBanner, removeBanner, setBanner } from '@carwash/core/api/official-account';
+import { removeBanner, setBanner } from '@carwash/core/api/official-account';
+import { getBanner } from '@carwash/core/api/wechat';
 import { BANNER_LONG_SIDE, MAX_BANNER_BYTES } from '@carwash/core/official-account';
 import { found } from '@carwash/core/refusals';
 import { countPhoto } from '../accounts/limits';

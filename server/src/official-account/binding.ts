@@ -1,9 +1,9 @@
 import {
   bindOfficialAccount,
   getOfficialAccount,
-  getVerifyFile,
   unbindOfficialAccount,
 } from '@carwash/core/api/official-account';
+import { getVerifyFile } from '@carwash/core/api/wechat';
 import { found, Refusal } from '@carwash/core/refusals';
 import { addDays } from '@carwash/core/shop-time';
 import { recordActivity } from '../activity/record';

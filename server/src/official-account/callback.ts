@@ -1,10 +1,10 @@
-import { checkCallback, receiveCallback } from '@carwash/core/api/official-account';
+import { checkCallback, receiveCallback } from '@carwash/core/api/wechat';
 import { found, Refusal } from '@carwash/core/refusals';
 import { now } from '../clock';
 import type { Context } from '../context';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
-import { hashToken } from '../http/caller';
+import { hashToken } from '../tokens';
 import { boundAccount } from './account';
 import { isSigned, readXml, unwrap, wrap, writeXml, type Elements } from './envelope';
 import { eventHandlers } from './events';

@@ -1,14 +1,9 @@
 // WeChat's safe mode: how events and replies are signed, encrypted and written as XML.
-import {
-  createCipheriv,
-  createDecipheriv,
-  createHash,
-  randomBytes,
-  timingSafeEqual,
-} from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
 import { XMLParser } from 'fast-xml-parser';
+import { matchesSecret } from '../tokens';
 
-export interface Keys {
+interface Keys {
   appId: string;
   callbackToken: string;
   aesKey: string;
@@ -24,10 +19,8 @@ const HEAD_BYTES = RANDOM_BYTES + 4;
 export const sign = (...parts: string[]): string =>
   createHash('sha1').update(parts.sort().join('')).digest('hex');
 
-export function isSigned(signature: string, ...parts: string[]): boolean {
-  const [given, right] = [Buffer.from(signature), Buffer.from(sign(...parts))];
-  return given.length === right.length && timingSafeEqual(given, right);
-}
+export const isSigned = (signature: string, ...parts: string[]): boolean =>
+  matchesSecret(signature, sign(...parts));
 
 function keyAndIv(aesKey: string) {
   const key = Buffer.from(`${aesKey}=`, 'base64');

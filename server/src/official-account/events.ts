@@ -4,7 +4,7 @@ import type { Elements } from './envelope';
 import { onFollow, onScan, onUnfollow } from './followers';
 
 /** Runs once for each event, inside a transaction. Text that it gives is the reply to the follower. */
-export type EventHandler = (
+type EventHandler = (
   trx: Db,
   shopId: string,
   event: Elements,

@@ -1,6 +1,6 @@
 import { now } from '../clock';
 import type { Db } from '../database/db';
-import { hashToken } from '../http/caller';
+import { hashToken } from '../tokens';
 import type { Elements } from './envelope';
 
 export const LINK_SCENE_PREFIX = 'link-';

@@ -14,7 +14,7 @@ import { now } from '../clock';
 import type { Context } from '../context';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
-import { hashToken } from '../http/caller';
+import { hashToken } from '../tokens';
 import { requireAccount } from './account';
 import { callWeChat } from './client';
 import { LINK_SCENE_PREFIX } from './followers';

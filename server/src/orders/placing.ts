@@ -1,4 +1,4 @@
-import { MOST_OPEN_ORDERS, type OrderTerms } from '@carwash/core/api/orders';
+import { MOST_OPEN_ORDERS, type OrderTerms } from '@carwash/core/api/buy-page';
 import { plateKey } from '@carwash/core/plates';
 import { sql } from 'kysely';
 import { isTrading } from '../accounts/trading';
@@ -39,7 +39,7 @@ export const latestOrdersOf = (db: Db, buyer: Buyer) =>
     .limit(ORDERS_SHOWN)
     .execute();
 
-export type Placing = { orderId: string } | { refused: 'closed' | 'offSale' | 'tooManyOpen' };
+type Placing = { orderId: string } | { refused: 'closed' | 'offSale' | 'tooManyOpen' };
 
 /** It reads no customer and no vehicle, so its outcome cannot tell whether a plate is known. */
 export const place = (db: Db, buyer: Buyer, { productId, plate, phone }: OrderTerms) =>

@@ -6,8 +6,7 @@ import {
   removePrinter,
   type Printer,
 } from '@carwash/core/api/printers';
-import { check } from '@carwash/core/problems';
-import { found, Refusal } from '@carwash/core/refusals';
+import { found, valid } from '@carwash/core/refusals';
 import { recordActivity, recordEdit } from '../activity/record';
 import type { Db } from '../database/db';
 import { page } from '../http/paging';
@@ -39,11 +38,10 @@ export const printers: Subject = {
     api.on(editPrinter, ({ caller: { staff }, params, body }) =>
       db.transaction().execute(async (trx) => {
         const was = await lockPrinter(trx, staff.shopId, params.id);
-        const terms = check(printerTerms, { ...was, ...body });
-        if (!terms.ok) throw new Refusal('invalid', { fields: terms.fields });
-        const printer = { ...was, ...terms.value };
+        const terms = valid(printerTerms, { ...was, ...body });
+        const printer = { ...was, ...terms };
         await recordEdit(trx, staff, { action: 'printer_edited' }, logged(was), logged(printer));
-        await trx.updateTable('printers').set(terms.value).where('id', '=', was.id).execute();
+        await trx.updateTable('printers').set(terms).where('id', '=', was.id).execute();
         return printer;
       }),
     );

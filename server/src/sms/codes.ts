@@ -1,31 +1,17 @@
-import { randomInt } from 'node:crypto';
 import { id } from '@carwash/core/api/fields';
 import { LOW_SMS_BALANCE_FEN } from '@carwash/core/texts';
 import { sql } from 'kysely';
 import { now } from '../clock';
 import type { Db } from '../database/db';
-import { hashToken } from '../http/caller';
 import { newId } from '../ids';
-
-/** Without 0, 1, I, L, O and U, which are misread or misheard. Twenty of these hold 98 bits. */
-const ALPHABET = '23456789ABCDEFGHJKMNPQRSTVWXYZ';
-
-const group = () => Array.from({ length: 4 }, () => ALPHABET[randomInt(ALPHABET.length)]).join('');
-
-const hashCode = (typed: string) =>
-  hashToken(
-    typed
-      .normalize('NFKC')
-      .replace(/[\s\p{Pd}\p{Cf}−]/gu, '')
-      .toUpperCase(),
-  );
+import { hashTypedCode, newTypedCode } from '../tokens';
 
 /** The code itself is known only here and now: the database keeps its hash. */
 export async function makeCode(db: Db, amountFen: number): Promise<{ id: string; code: string }> {
-  const made = { id: newId(), code: Array.from({ length: 5 }, group).join('-') };
+  const made = { id: newId(), code: newTypedCode(4) };
   await db
     .insertInto('smsCodes')
-    .values({ id: made.id, codeHash: hashCode(made.code), amountFen, createdAt: now() })
+    .values({ id: made.id, codeHash: hashTypedCode(made.code), amountFen, createdAt: now() })
     .execute();
   return made;
 }
@@ -47,7 +33,7 @@ export async function voidCode(db: Db, idOrCode: string): Promise<boolean> {
   const codeId = id.safeParse(idOrCode.trim()).data;
   const { numUpdatedRows } = await changeUnused(db)
     .set({ voidedAt: now() })
-    .where((eb) => (codeId ? eb('id', '=', codeId) : eb('codeHash', '=', hashCode(idOrCode))))
+    .where((eb) => (codeId ? eb('id', '=', codeId) : eb('codeHash', '=', hashTypedCode(idOrCode))))
     .executeTakeFirstOrThrow();
   return numUpdatedRows > 0;
 }
@@ -58,7 +44,7 @@ export const creditCode = (db: Db, shopId: string, typed: string): Promise<boole
     const createdAt = now();
     const code = await changeUnused(trx)
       .set({ usedBy: shopId, usedAt: createdAt })
-      .where('codeHash', '=', hashCode(typed))
+      .where('codeHash', '=', hashTypedCode(typed))
       .returning('amountFen')
       .executeTakeFirst();
     if (!code) return false;

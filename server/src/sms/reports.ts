@@ -1,8 +1,9 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { createHmac } from 'node:crypto';
 import { reportDelivery } from '@carwash/core/api/messages';
 import { Refusal } from '@carwash/core/refusals';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { matchesSecret } from '../tokens';
 import { reportsFailure } from './kannel';
 import { markFailed } from './outbox';
 
@@ -15,10 +16,7 @@ export const reportUrl = (context: Context, messageId: string): string =>
 
 export function reportRoutes(api: Api, context: Context): void {
   api.on(reportDelivery, async ({ params: { id, proof }, query }) => {
-    const [given, right] = [Buffer.from(proof), Buffer.from(proofFor(context, id))];
-    if (given.length !== right.length || !timingSafeEqual(given, right)) {
-      throw new Refusal('not_found');
-    }
+    if (!matchesSecret(proof, proofFor(context, id))) throw new Refusal('not_found');
     if (reportsFailure(query.status)) await markFailed(context.db, [{ id, reason: 'undelivered' }]);
   });
 }

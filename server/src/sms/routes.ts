@@ -10,6 +10,7 @@ import { may } from '@carwash/core/permissions';
 import { Refusal } from '@carwash/core/refusals';
 import { MINUTE_MS } from '@carwash/core/shop-time';
 import { countAttempt, limitFailures } from '../accounts/attempts';
+import { WRONG_SECRETS } from '../accounts/limits';
 import { recordActivity, recordEdit } from '../activity/record';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
@@ -19,7 +20,6 @@ import { creditCode } from './codes';
 import { messageLog, shownTo } from './message-log';
 import { resend } from './resend';
 
-const WRONG_CODES = { most: 10, windowMs: 15 * MINUTE_MS };
 const RESENDS = { most: 30, windowMs: MINUTE_MS };
 
 export function messagingRoutes(api: Api, { db, signals }: Context): void {
@@ -52,7 +52,7 @@ export function messagingRoutes(api: Api, { db, signals }: Context): void {
   });
 
   api.on(topUpMessaging, async ({ caller: { shop, user }, body }) => {
-    await limitFailures(db, `sms-code:${user.id}`, WRONG_CODES, async () => {
+    await limitFailures(db, `sms-code:${user.id}`, WRONG_SECRETS, async () => {
       if (!(await creditCode(db, shop.id, body.code))) throw new Refusal('bad_code');
     });
     return readMessaging(db, shop.id);

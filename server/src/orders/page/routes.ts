@@ -1,5 +1,5 @@
 import { id } from '@carwash/core/api/fields';
-import * as routes from '@carwash/core/api/orders';
+import * as routes from '@carwash/core/api/buy-page';
 import { check } from '@carwash/core/problems';
 import { Refusal } from '@carwash/core/refusals';
 import { HOUR_MS } from '@carwash/core/shop-time';

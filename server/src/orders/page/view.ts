@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
-import type { OrderTerms } from '@carwash/core/api/orders';
+import type { OrderTerms } from '@carwash/core/api/buy-page';
 import { formatYuan } from '@carwash/core/money';
 import type { FieldProblems } from '@carwash/core/problems';
-import { shopClock, shopDay } from '@carwash/core/shop-time';
+import { dayAndClock } from '@carwash/core/shop-time';
 import type { InferResult } from 'kysely';
 import type { selfBuyProducts } from '../placing';
 import type { OrderRow } from '../tables';
@@ -24,7 +24,7 @@ export const PAGE_HEADERS = {
   'referrer-policy': 'no-referrer',
 };
 
-export interface Storefront {
+interface Storefront {
   words: Words;
   shopName: string;
   bannerUrl: string | null;
@@ -34,7 +34,7 @@ export interface Storefront {
 
 type OnSale = InferResult<ReturnType<typeof selfBuyProducts>>[number];
 
-export interface OrderForm {
+interface OrderForm {
   proof: string;
   products: OnSale[];
   typed: OrderTerms;
@@ -138,7 +138,7 @@ const ownOrder = ({ words, url }: Storefront, order: OrderRow, proof: string | n
       <span class="grow">${order.plate} · ${order.phone}</span>
       ${order.status === 'pending' && html`<b>${formatYuan(order.priceFen)}</b>`}
     </div>
-    <p class="muted">${shopDay(order.createdAt)} ${shopClock(order.createdAt)}</p>
+    <p class="muted">${dayAndClock(order.createdAt)}</p>
     ${
       order.status === 'pending' &&
       proof &&

@@ -1,4 +1,4 @@
-import type { OrderTerms } from '@carwash/core/api/orders';
+import type { OrderTerms } from '@carwash/core/api/buy-page';
 import type { FieldProblems } from '@carwash/core/problems';
 import { found } from '@carwash/core/refusals';
 import type { FastifyReply } from 'fastify';

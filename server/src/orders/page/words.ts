@@ -1,4 +1,4 @@
-import { MOST_OPEN_ORDERS } from '@carwash/core/api/orders';
+import { MOST_OPEN_ORDERS } from '@carwash/core/api/buy-page';
 import { negotiate } from '@fastify/accept-negotiator';
 
 const zh = {

@@ -1,6 +1,6 @@
 import { MAX_PHOTO_PIXELS, PHOTO_LONG_SIDE } from '@carwash/core/api/plates';
 import type { ProblemCode } from '@carwash/core/problems';
-import { Refusal } from '@carwash/core/refusals';
+import { invalidField, Refusal } from '@carwash/core/refusals';
 import sharp from 'sharp';
 
 /** Upright, three bytes a pixel. */
@@ -18,7 +18,7 @@ sharp.unblock({
   operation: ['Jpeg', 'Png', 'Webp'].map((format) => `VipsForeignLoad${format}Buffer`),
 });
 
-const refusal = (code: ProblemCode) => new Refusal('invalid', { fields: { photo: { code } } });
+const refusal = (code: ProblemCode) => invalidField('photo', code);
 
 const HEIF_BRAND = /^ftyp(hei|hev|mif1|msf1|avi)/;
 
