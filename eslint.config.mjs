@@ -5,14 +5,40 @@ import typescript from 'typescript-eslint';
 const TESTS = ['**/*.test.{ts,tsx}', 'server/test/**', 'e2e/**', 'bench/**'];
 const SOURCE = ['{core,server}/src/**/*.ts', 'phone/**/*.{ts,tsx}', 'scripts/**/*.ts'];
 
+const folder = (names) => `^(@carwash/|(@/|\\.\\./)+)(${names})(/|$)`;
 const NODE = '^node:';
 const REACT = '^(react|expo|@react|@expo)';
-const folder = (name) => `^(@carwash/|(\\.\\./)+)${name}/`;
-const forbidImports = (files, message, ...patterns) => ({
+const BEYOND_CORE = '^(?!zod$|\\.\\.?/(api/)?[\\w-]+$)';
+const TEST_CODE = `${folder('test|e2e|bench|scripts')}|(\\.test|stand-in)$|^(vitest|fast-check|@playwright/)`;
+const DEMO = '^\\.\\.?/(\\.\\./)*demo/';
+
+const NOT_TESTS = [TEST_CODE, 'Source imports no test, benchmark or build code.'];
+const SERVER = [
+  [`${REACT}|^@/|${folder('phone')}`, 'The server shares code through core only.'],
+  NOT_TESTS,
+];
+const OWN_CLOCK = [
+  'NewExpression[callee.name="Date"][arguments.length=0]',
+  'MemberExpression[object.name="Date"][property.name="now"]',
+].map((selector) => ({ selector, message: 'Take the time from clock.ts.' }));
+
+/** Covers `import()` too. For a file that several of these match, the last replaces the others. */
+const forbid = (files, imports, syntax = []) => ({
   files,
   ignores: TESTS,
   rules: {
-    'no-restricted-imports': ['error', { patterns: patterns.map((regex) => ({ regex, message })) }],
+    'no-restricted-imports': [
+      'error',
+      { patterns: imports.map(([regex, message]) => ({ regex, message })) },
+    ],
+    'no-restricted-syntax': [
+      'error',
+      ...syntax,
+      ...imports.map(([regex, message]) => ({
+        selector: `ImportExpression[source.value=/${regex.replaceAll('/', '\\x2f')}/]`,
+        message,
+      })),
+    ],
   },
 });
 
@@ -60,29 +86,14 @@ export default defineConfig(
       ],
     },
   },
-  forbidImports(
-    ['core/**'],
-    'core does no I/O and knows neither side.',
-    NODE,
-    REACT,
-    folder('server'),
-    folder('phone'),
+  forbid(['core/**'], [[BEYOND_CORE, 'core does no I/O and knows neither side.']]),
+  forbid(
+    ['phone/**'],
+    [[`${NODE}|${folder('server')}`, 'The app shares code through core only.'], NOT_TESTS],
   ),
-  forbidImports(['server/**'], 'The server shares code through core only.', REACT, folder('phone')),
-  forbidImports(['phone/**'], 'The app shares code through core only.', NODE, folder('server')),
-  {
-    files: ['server/src/**'],
-    ignores: [...TESTS, 'server/src/clock.ts'],
-    rules: {
-      'no-restricted-syntax': [
-        'error',
-        ...[
-          'NewExpression[callee.name="Date"][arguments.length=0]',
-          'MemberExpression[object.name="Date"][property.name="now"]',
-        ].map((selector) => ({ selector, message: 'Take the time from clock.ts.' })),
-      ],
-    },
-  },
+  forbid(['server/**'], [...SERVER, [DEMO, 'Stand-ins are for the demo and tests.']], OWN_CLOCK),
+  forbid(['server/src/cli/demo.ts'], SERVER, OWN_CLOCK),
+  forbid(['server/src/clock.ts'], SERVER),
   {
     files: TESTS,
     rules: {
