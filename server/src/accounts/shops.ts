@@ -1,16 +1,12 @@
-import { abandonShop, createShop, getMe, type Shop } from '@carwash/core/api/accounts';
+import { createShop, getMe, type Shop } from '@carwash/core/api/accounts';
 import { permissions } from '@carwash/core/permissions';
 import { currentPlan, TRIAL_DAYS } from '@carwash/core/plan';
-import { Refusal } from '@carwash/core/refusals';
 import { DAY_MS } from '@carwash/core/shop-time';
 import { now } from '../clock';
 import type { Context } from '../context';
 import type { Db } from '../database/db';
 import type { Api } from '../http/api';
 import { newId } from '../ids';
-import { dropBanner } from '../official-account/banner';
-import { unbind } from '../official-account/binding';
-import { withdrawingInvites } from '../staff/invites';
 import { requireNoShop } from './users';
 
 export async function readShop(db: Db, id: string): Promise<Shop> {
@@ -62,27 +58,6 @@ export function shopRoutes(api: Api, { db }: Context): void {
         })
         .execute();
       return readShop(trx, shopId);
-    }),
-  );
-
-  api.on(abandonShop, ({ caller: { shop } }) =>
-    db.transaction().execute(async (trx) => {
-      const history = await trx
-        .selectFrom('transactions')
-        .select('id')
-        .where('shopId', '=', shop.id)
-        .limit(1)
-        .executeTakeFirst();
-      if (history) throw new Refusal('shop_has_history');
-      await withdrawingInvites(trx, shop.id).execute();
-      // Nobody will be left who could take these down.
-      await unbind(trx, shop.id);
-      await dropBanner(trx, shop.id);
-      await trx
-        .updateTable('staff')
-        .set({ active: false, leftAt: now() })
-        .where('shopId', '=', shop.id)
-        .execute();
     }),
   );
 }

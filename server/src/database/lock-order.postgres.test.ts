@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { afterAll, expect, it } from 'vitest';
-import { cash } from '../../test/counter';
+import { cash, newCounter } from '../../test/counter';
 import { startTestServer } from '../../test/server';
 import { newStorefront } from '../../test/storefront';
 import { eventually } from '../../test/texts';
@@ -15,12 +15,17 @@ const waiting = sql`select from pg_stat_activity
   where datname = current_database() and wait_event_type = 'Lock'`;
 
 /** Holds a row until each call is waiting, in this order, and gives the calls' statuses. */
-async function behind(table: string, id: string, ...calls: Parameters<typeof shop.send>[]) {
-  const answers: ReturnType<typeof shop.send>[] = [];
+async function behind(
+  { send }: Pick<typeof shop, 'send'>,
+  table: string,
+  id: string,
+  ...calls: Parameters<typeof send>[]
+) {
+  const answers: ReturnType<typeof send>[] = [];
   await server.db.transaction().execute(async (trx) => {
     await sql`select from ${sql.table(table)} where id = ${id} for no key update`.execute(trx);
     for (const call of calls) {
-      answers.push(shop.send(...call));
+      answers.push(send(...call));
       await eventually(async () =>
         expect((await waiting.execute(server.db)).rows).toHaveLength(answers.length),
       );
@@ -37,6 +42,7 @@ it.each([
   const { id, customerId } = await shop.call('POST', '/vehicles', { plate: order.plate });
   expect(
     await behind(
+      shop,
       'customers',
       customerId,
       ['POST', `${route}/confirm`, { payment: cash }],
@@ -48,10 +54,26 @@ it.each([
 it('deleting a service does not deadlock with editing a product that covers it', async () => {
   expect(
     await behind(
+      shop,
       'services',
       shop.service.id,
       ['DELETE', `/services/${shop.service.id}`],
       ['PATCH', `/card-products/${shop.products.count.id}`, { name: 'Renamed' }],
     ),
   ).toEqual([204, 200]);
+});
+
+it.each([
+  ['sale', 'abandon', [200, 409]],
+  ['abandon', 'sale', [204, 404]],
+  ['abandon', 'wash', [204, 404]],
+])('a shop is abandoned or takes its first money, never both: %s, %s', async (a, b, statuses) => {
+  const fresh = await newCounter(server.url);
+  const { id: vehicleId, customerId } = await fresh.call('POST', '/vehicles', { plate: 'AB1234' });
+  const calls = {
+    sale: ['POST', '/cards', { customerId, productId: fresh.products.stored.id, payment: cash }],
+    wash: ['POST', '/cash-washes', { vehicleId, serviceId: fresh.service.id, payment: cash }],
+    abandon: ['POST', '/shops/abandon'],
+  };
+  expect(await behind(fresh, 'customers', customerId, calls[a], calls[b])).toEqual(statuses);
 });
