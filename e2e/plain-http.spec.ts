@@ -9,7 +9,7 @@ test.use({
     ({ launchOptions }, provide) =>
       provide({
         ...launchOptions,
-        args: [`--host-resolver-rules=MAP ${HOST} 127.0.0.1`, '--no-proxy-server'],
+        args: [`--host-resolver-rules=MAP ${HOST} 127.0.0.1, MAP * ~NOTFOUND`, '--no-proxy-server'],
       }),
     { scope: 'worker' },
   ],

@@ -16,6 +16,10 @@ export default defineConfig({
     // Far from the shop's zone, so that a day read off the device's clock shows up as wrong.
     timezoneId: 'America/Los_Angeles',
     actionTimeout: 15_000,
-    launchOptions: { executablePath: await findChromium() },
+    launchOptions: {
+      executablePath: await findChromium(),
+      // A request for another host fails its test, and does not leave this machine.
+      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1', '--no-proxy-server'],
+    },
   },
 });
