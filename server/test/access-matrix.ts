@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../src/database/db';
 import { PASSWORD, type TestShop } from './shop';
 
-let plates = 10_000;
-const newPlate = () => `粤B${plates++}`;
+let plates = 10_000 + (Date.now() % 800_000);
+const newPlate = () => `沪A${plates++}`;
 const newName = () => randomUUID().slice(0, 8);
 const payment = { method: 'cash' };
 const newPrinter = { kind: 'system', widthMm: 58 };

@@ -15,6 +15,8 @@ type Condition = RawBuilder<unknown> | '' | undefined;
 
 /** A page that these many rows do not fill is of something rare, which an index finds sooner. */
 const NEWEST_TRIED = 3000;
+/** A whole piece seldom fits many customers, and is the quickest thing to look up. */
+const NEWEST_TRIED_FOR_PIECE = 500;
 const PIECE_LENGTH = 4;
 
 export const SEEN_AT = sql`coalesce(last_visit_at, created_at)`;
@@ -83,9 +85,10 @@ export async function findCustomers(
       { limit },
     );
 
+  const tried = term.length < PIECE_LENGTH ? NEWEST_TRIED : NEWEST_TRIED_FOR_PIECE;
   const newest = await pageAmong(
     sql`select * from customers where ${inRange} order by seq desc
-      limit ${term || groupId ? NEWEST_TRIED : limit + 1}`,
+      limit ${term || groupId ? Math.max(tried, limit + 1) : limit + 1}`,
     matches,
   );
   if (newest.nextCursor || !(term || groupId)) return newest;
