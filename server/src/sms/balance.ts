@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@carwash/core/api/fields';
 import type { Messaging, StatementDay } from '@carwash/core/api/messages';
-import { addDays, daysBetween, shopDay, shopInstant } from '@carwash/core/shop-time';
+import { addDays, daysBetween, type Day } from '@carwash/core/shop-time';
 import { daysOfTexts } from '@carwash/core/texts';
 import { sql } from 'kysely';
 import { today } from '../clock';
@@ -16,17 +16,16 @@ export async function readMessaging(db: Db, shopId: string): Promise<Messaging> 
     .where('shopId', '=', shopId)
     .executeTakeFirstOrThrow();
   const { spentFen, since } = await db
-    .selectFrom('smsLedger')
+    .selectFrom('smsDays')
     .select([
-      sql<number>`coalesce(-sum(delta_fen), 0)`.as('spentFen'),
-      sql<string | null>`min(created_at)`.as('since'),
+      sql<number>`coalesce(sum(spent_fen), 0)`.as('spentFen'),
+      sql<Day | null>`min(date) filter (where spent_fen <> 0)`.as('since'),
     ])
     .where('shopId', '=', shopId)
-    .where('kind', '<>', 'topup')
-    .where('createdAt', '>=', shopInstant(addDays(today(), 1 - PACE_DAYS)).toISOString())
+    .where('date', '>', addDays(today(), -PACE_DAYS))
     .executeTakeFirstOrThrow();
   // A shop that began texting three days ago is judged by those three days.
-  const days = since ? Math.max(1, daysBetween(shopDay(since), today()) + 1) : PACE_DAYS;
+  const days = since ? Math.max(1, daysBetween(since, today()) + 1) : PACE_DAYS;
   const daysLeft = daysOfTexts(balanceFen, spentFen, days);
   return { smsBalanceFen: balanceFen, smsEnabled: enabled, signature, daysLeft };
 }
@@ -38,15 +37,9 @@ export function readStatement(
   query: PageQuery,
 ): Promise<Page<StatementDay>> {
   const days = sql<StatementDay & { seq: number }>`(
-    select date, (date - date '1970-01-01')::bigint as seq,
-      coalesce(sum(delta_fen) filter (where kind = 'topup'), 0) as top_up_fen,
-      coalesce(-sum(delta_fen) filter (where kind <> 'topup'), 0) as spent_fen,
-      sum(sum(delta_fen)) over (order by date) as balance_after_fen
-    from (
-      select kind, delta_fen, (created_at at time zone interval '8 hours')::date as date
-      from sms_ledger where shop_id = ${shopId}
-    ) as entries
-    group by date
+    select date, (date - date '1970-01-01')::bigint as seq, top_up_fen, spent_fen,
+      sum(top_up_fen - spent_fen) over (order by date) as balance_after_fen
+    from sms_days where shop_id = ${shopId}
   )`;
   return page(
     db.selectFrom(days.as('days')).selectAll().$castTo<StatementDay & { seq: number }>(),

@@ -1,8 +1,15 @@
-import type { LoggedMessage } from '@carwash/core/api/messages';
+import {
+  channels,
+  messageStatuses,
+  type listMessages,
+  type LoggedMessage,
+} from '@carwash/core/api/messages';
+import type { Received } from '@carwash/core/api/route';
 import { may, type Membership } from '@carwash/core/permissions';
 import { phoneShownTo } from '@carwash/core/phones';
 import { sql } from 'kysely';
 import type { Db } from '../database/db';
+import { page } from '../http/paging';
 
 /** A shop's messages, each with its plate and whether `POST /sms/send` would take it. */
 export const messageLog = (db: Db, shopId: string) =>
@@ -21,6 +28,23 @@ export const messageLog = (db: Db, shopId: string) =>
         )`.as('canResend'),
     ])
     .where('shopId', '=', shopId);
+
+/** Takes the newest of each channel and status, so that a rare one is found as fast as a common one. */
+export function readLog(db: Db, shopId: string, query: Received<typeof listMessages>['query']) {
+  const { channel, status, limit, cursor } = query;
+  const newest = sql`
+    select id
+    from unnest(${channel ? [channel] : channels}::text[]) as wanted_channel,
+      unnest(${status ? [status] : messageStatuses}::text[]) as wanted_status,
+      lateral (
+        select id, seq from messages
+        where shop_id = ${shopId} and channel = wanted_channel and status = wanted_status
+          and seq < ${cursor ?? Number.MAX_SAFE_INTEGER}
+        order by seq desc limit ${limit + 1}
+      ) as of_each
+    order by seq desc limit ${limit + 1}`;
+  return page(messageLog(db, shopId).where(sql<boolean>`id = any (array(${newest}))`), { limit });
+}
 
 type LogRow = Omit<LoggedMessage, 'phone'> & { recipient: string | null };
 

@@ -14,10 +14,9 @@ import { WRONG_SECRETS } from '../accounts/limits';
 import { recordActivity, recordEdit } from '../activity/record';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import { page } from '../http/paging';
 import { readMessaging, readStatement } from './balance';
 import { creditCode } from './codes';
-import { messageLog, shownTo } from './message-log';
+import { readLog, shownTo } from './message-log';
 import { resend } from './resend';
 
 const RESENDS = { most: 30, windowMs: MINUTE_MS };
@@ -59,10 +58,7 @@ export function messagingRoutes(api: Api, { db, signals }: Context): void {
   });
 
   api.on(listMessages, async ({ caller, query }) => {
-    let log = messageLog(db, caller.shop.id);
-    if (query.channel) log = log.where('channel', '=', query.channel);
-    if (query.status) log = log.where('status', '=', query.status);
-    const { items, nextCursor } = await page(log, query);
+    const { items, nextCursor } = await readLog(db, caller.shop.id, query);
     return { items: items.map((row) => shownTo(caller.staff, row)), nextCursor };
   });
 

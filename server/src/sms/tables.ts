@@ -18,6 +18,8 @@ export interface SmsTables {
     messageId: string | null;
     createdAt: Instant;
   };
+  /** The ledger's sums for each shop day, kept by the database. */
+  smsDays: { shopId: string; date: string; topUpFen: number; spentFen: number };
   smsCodes: {
     id: string;
     codeHash: string;

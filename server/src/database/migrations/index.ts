@@ -6,6 +6,7 @@ import { customers } from './customers';
 import { dayTotals } from './day-totals';
 import { groups } from './groups';
 import { ledger } from './ledger';
+import { messageTotals } from './message-totals';
 import { officialAccount } from './official-account';
 import { orders } from './orders';
 import { sms } from './sms';
@@ -23,4 +24,5 @@ export const migrations: Record<string, string> = {
   '009-orders': orders,
   '010-broadcasts': broadcasts,
   '011-day-totals': dayTotals,
+  '012-message-totals': messageTotals,
 };
