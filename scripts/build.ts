@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { lockFolder } from '../server/src/database/embedded/lock';
 import { root, run } from './run';
 
@@ -60,7 +61,20 @@ export function exportApp(platform: string, output: string, ...flags: string[]):
   });
 }
 
+/** Browsers ask for Brotli only over HTTPS. Its top quality would add seconds to each build. */
+function precompress(folder: string) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  for (const name of fs.readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    if (!/\.(js|css|ttf)$/.test(name)) continue;
+    const file = path.join(folder, name);
+    const bytes = fs.readFileSync(file);
+    fs.writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+    fs.writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  }
+}
+
 export const buildWeb = (): Promise<void> =>
-  refresh('web', fingerprint(['phone'], process.env.CARWASH_SERVER ?? ''), (output) =>
-    exportApp('web', output),
-  );
+  refresh('web', fingerprint(['phone'], process.env.CARWASH_SERVER ?? ''), (output) => {
+    exportApp('web', output);
+    precompress(output);
+  });

@@ -1,10 +1,8 @@
 import { route } from '@carwash/core/api/route';
-import { Refusal } from '@carwash/core/refusals';
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import formBodies from '@fastify/formbody';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
-import staticFiles from '@fastify/static';
 import swagger from '@fastify/swagger';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
@@ -13,8 +11,11 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { createApi, type Api } from './api';
 import { answerError } from './errors';
+import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
+/** Lists are worth compressing for a weak signal. The answer to a charge is smaller than this. */
+const COMPRESS_FROM_BYTES = 4096;
 
 const health = route({
   method: 'GET',
@@ -49,25 +50,6 @@ function logAnswers(app: FastifyInstance) {
     const line = { method: request.method, route: request.routeOptions.url, status };
     request.log.info({ ...line, staffId: request.caller?.staff?.id, ms: Math.round(elapsedTime) });
     done();
-  });
-}
-
-async function serveWebApp(app: FastifyInstance, root: string) {
-  await app.register(async (web) => {
-    // The shop's own network is plain HTTP, and the sign-in screen may name another server.
-    const directives = {
-      upgradeInsecureRequests: null,
-      connectSrc: ['*', 'blob:'],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-    };
-    await web.register(helmet, { contentSecurityPolicy: { directives }, hsts: false });
-    await web.register(staticFiles, { root });
-    web.setNotFoundHandler((request, reply) => {
-      const isScreen = request.method === 'GET' && !/^\/(api|_expo|assets)(\/|$)/.test(request.url);
-      const isOwnFallback = request.url === '/' || reply.getHeader('vary') === 'accept';
-      if (!isScreen || isOwnFallback) throw new Refusal('not_found');
-      return reply.header('vary', 'accept').sendFile('index.html');
-    });
   });
 }
 
@@ -123,6 +105,11 @@ export async function createApp(
     },
   });
   await serveWebApp(app, webRoot);
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['gzip'],
+    globalDecompression: false,
+  });
 
   const api = createApi(app, context.db);
   api.on(health, async () => {
