@@ -1,7 +1,8 @@
 import type { Page } from '@carwash/core/api/fields';
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { Activity, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCovered } from '@/hooks/useIsCovered';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { space } from '@/theme';
 import { Loaded, type QueryState } from './Loaded';
@@ -26,23 +27,27 @@ const Gap = () => <View style={styles.gap} />;
 /** A long list. It scrolls by itself, so it goes in a `<Screen scroll={false}>`. */
 export function List<Item extends { id: string }>(props: Props<Item>) {
   const { items, renderItem, header, empty, footer, onRefresh, onEndReached } = props;
+  // Covered rows measure nothing, so a list left running would fetch every page to fill its view.
   return (
-    <FlashList
-      data={items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => renderItem(item, index)}
-      ItemSeparatorComponent={Gap}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
-      ListEmptyComponent={<>{empty}</>}
-      ListFooterComponent={<View style={styles.footer}>{footer}</View>}
-      contentContainerStyle={useScrollPadding()}
-      refreshControl={usePullToRefresh(onRefresh)}
-      onEndReached={onEndReached}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      tabIndex={0}
-    />
+    <Activity mode={useIsCovered() ? 'hidden' : 'visible'}>
+      {' '}
+      <FlashList
+        data={items}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item, index }) => renderItem(item, index)}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponent={<View style={styles.header}>{header}</View>}
+        ListEmptyComponent={<>{empty}</>}
+        ListFooterComponent={<View style={styles.footer}>{footer}</View>}
+        contentContainerStyle={useScrollPadding()}
+        refreshControl={usePullToRefresh(onRefresh)}
+        onEndReached={onEndReached}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        tabIndex={0}
+      />
+    </Activity>
   );
 }
 

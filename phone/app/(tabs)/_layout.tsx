@@ -1,12 +1,12 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { CapsuleTabs } from '@/components/frame/CapsuleTabs';
+import { useIsCovered } from '@/hooks/useIsCovered';
 
 /** A browser would otherwise let the keyboard reach the tabs that lie behind the open one. */
 function TabPage({ children }: { children: ReactNode }) {
-  const hidden = !useIsFocused() && Platform.OS === 'web';
+  const hidden = useIsCovered();
   return <View style={{ flex: 1, display: hidden ? 'none' : 'flex' }}>{children}</View>;
 }
 
