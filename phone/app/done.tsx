@@ -15,6 +15,7 @@ import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
 import { goBack, goHome } from '@/services/navigation';
 import { useTransactionQuery } from '@/store/api/ledger';
+import { useAppSelector } from '@/store/hooks';
 import { colors, space } from '@/theme';
 
 const TEXT_POLL_MS = 1500;
@@ -24,9 +25,12 @@ export default function Done() {
   const may = useMay();
   const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
   const query = useTransactionQuery({ params: { id } });
-  const { currentData: transaction, refetch } = query;
+  const { currentData, refetch } = query;
+  const answered = useAppSelector(({ lastSettled: last }) => (last?.id === id ? last : undefined));
+  const transaction = currentData ?? answered;
+  const text = currentData?.text;
 
-  const textPending = transaction?.text?.status === 'queued';
+  const textPending = text?.status === 'queued';
   useEffect(() => {
     if (!textPending) return;
     const timer = setInterval(() => void refetch(), TEXT_POLL_MS);
@@ -63,10 +67,13 @@ export default function Done() {
           </Text>
         </Column>
       )}
-      <Loaded query={query} skeleton={[240]}>
+      <Loaded
+        query={answered ? { ...query, currentData: transaction, error: undefined } : query}
+        skeleton={[240]}
+      >
         {(loaded) => (
           <>
-            {loaded.text && <TextOutcome {...loaded.text} />}
+            {text && <TextOutcome {...text} />}
             <SalePrinting key={loaded.id} transaction={loaded} />
             <Receipt transaction={loaded} />
             {isWash(loaded) && <WashSwitch />}

@@ -19,6 +19,7 @@ import { useApiForm } from '@/hooks/useApiForm';
 import { useMay } from '@/hooks/useMay';
 import { useOnline } from '@/hooks/useOnline';
 import { usePlateLookup } from '@/hooks/usePlateLookup';
+import { useWarmCatalogue } from '@/hooks/useWarmCatalogue';
 import { hasCamera } from '@/services/photo/device';
 import { colors, space, typography } from '@/theme';
 
@@ -42,6 +43,7 @@ export default function ScanPlate() {
   const may = useMay();
   const online = useOnline();
   const lookUp = usePlateLookup();
+  useWarmCatalogue();
   const isEmpty = useRef(true);
   const { photo, take } = usePlatePhoto({
     onTaken: () => fill(''),

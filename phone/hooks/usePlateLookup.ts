@@ -2,7 +2,7 @@ import type { Vehicle } from '@carwash/core/api/customers';
 import { isOnline } from '@/services/connection';
 import { failureOf, isOutOfReach } from '@/services/failures';
 import { savedVehicle } from '@/services/saved-search';
-import { useLazyPlateLookupQuery } from '@/store/api/customers';
+import { useLazyPlateLookupQuery, usePrefetch } from '@/store/api/customers';
 import { useSavedList } from './useSavedList';
 
 /** How long the server gets when the phone has an answer of its own. */
@@ -16,10 +16,13 @@ export type KnownVehicle = Pick<Vehicle, 'id' | 'customerId'>;
  */
 export function usePlateLookup(): (plate: string) => Promise<KnownVehicle | null> {
   const [ask] = useLazyPlateLookupQuery();
+  const prefetchCustomer = usePrefetch('customer', { force: true });
   const { parts, asOf } = useSavedList();
   return async (plate) => {
     const saved = savedVehicle(parts, plate);
     if (saved && !isOnline()) return saved;
+    // The saved owner is nearly always right, and asking for them now saves a round trip.
+    if (saved) prefetchCustomer({ params: { id: saved.customerId } });
     return ask({ query: { plate }, timeoutMs: saved && PATIENCE_MS })
       .unwrap()
       .then(

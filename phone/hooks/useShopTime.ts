@@ -1,6 +1,5 @@
 import { daysBetween, shopClock, shopDay, type Day } from '@carwash/core/shop-time';
 import { useTranslation } from 'react-i18next';
-import { useLanguage } from './useLanguage';
 
 const LONGEST_IN_DAYS = 365;
 
@@ -20,8 +19,8 @@ export const dayText = (date: Day, language: string) =>
 
 /** Words for days and instants on the shop's clock, whatever zone the phone is in. */
 export function useShopTime() {
-  const { t } = useTranslation();
-  const language = useLanguage();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
 
   const day = (date: Day) => dayText(date, language);
 

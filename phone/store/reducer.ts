@@ -1,10 +1,11 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from './api';
 import { device } from './slices/device';
+import { lastSettled } from './slices/last-settled';
 import { savedList } from './slices/saved-list';
 import { forgetsShop, session } from './slices/session';
 
-const everySlice = combineSlices(api, device, session, { savedList });
+const everySlice = combineSlices(api, device, session, lastSettled, { savedList });
 
 export type RootState = ReturnType<typeof everySlice>;
 

@@ -36,10 +36,19 @@ export function StepLoader<Data>({ query, children, ...heading }: LoaderProps<Da
   if (data !== undefined) return children(data);
   return (
     <Screen {...heading}>
-      {!online && <Notice tone="danger" icon="cloud-offline" title={t('errors.cannotCharge')} />}
-      <Loaded query={query} skeleton={[80, 64, 64, 64]}>
-        {() => null}
-      </Loaded>
+      {online ? (
+        <Loaded query={query} skeleton={[80, 64, 64, 64]}>
+          {() => null}
+        </Loaded>
+      ) : (
+        <Notice
+          tone="danger"
+          icon="cloud-offline"
+          title={t('errors.cannotCharge')}
+          detail={t('counter.opensOnline')}
+          action={{ label: t('common.retry'), onPress: query.refetch }}
+        />
+      )}
     </Screen>
   );
 }

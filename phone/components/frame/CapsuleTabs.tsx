@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { selectionAsync } from 'expo-haptics';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/Icon';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
@@ -11,7 +11,7 @@ import { useMay } from '@/hooks/useMay';
 import { colors, radii, shadows, sizes, space } from '@/theme';
 
 const OPEN_WIDTH = 136;
-const SPRING = { duration: 280, dampingRatio: 0.85 };
+const stretch = { transitionProperty: 'width', transitionDuration: 200 } as const;
 
 const capsuleWidth = (tabCount: number) => OPEN_WIDTH + (tabCount - 1) * 68 + space.gutter;
 
@@ -32,10 +32,9 @@ function Tab({ tab, open, onPress }: TabProps) {
   const { t } = useTranslation();
   const label = t(`common.tabs.${tab.subject}`);
   const width = open ? OPEN_WIDTH : sizes.touch;
-  const stretch = useAnimatedStyle(() => ({ width: withSpring(width, SPRING) }));
   return (
     <Tap role="tab" aria-label={label} aria-selected={open} onPress={onPress}>
-      <Animated.View style={[styles.tab, open && styles.open, stretch]}>
+      <Animated.View style={[styles.tab, open && styles.open, stretch, { width }]}>
         <Icon name={open ? tab.icon : `${tab.icon}-outline`} />
         {open && (
           <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15}>

@@ -18,6 +18,7 @@ export const {
   useAddVehicleMutation,
   useEditVehicleMutation,
   useRemoveVehicleMutation,
+  usePrefetch,
 } = api.injectEndpoints({
   endpoints: (build) => ({
     customer: read(build, getCustomer, ['Customer']),

@@ -58,10 +58,15 @@ export const read = <R extends Route>(build: Build, route: R, tags: Tag[]) =>
   build.query<Answer<R>, Args<R>>({ query: (args) => callOf(route, args), providesTags: tags });
 
 /** `tags` are refreshed after a refusal too, which often means that the phone's copy is old. */
-export const write = <R extends Route>(build: Build, route: R, tags: Tag[]) =>
+export const write = <R extends Route>(
+  build: Build,
+  route: R,
+  tags: Tag[],
+  ifRefused: Tag[] = [],
+) =>
   build.mutation<Answer<R>, Args<R>>({
     query: (args) => callOf(route, args),
-    invalidatesTags: tags,
+    invalidatesTags: (_, error) => (error ? [...tags, ...ifRefused] : tags),
   });
 
 type ItemOf<R extends Route> = Answer<R> extends Page<infer Item> ? Item : never;

@@ -2,12 +2,7 @@ import { cancelOrder, confirmOrder, getOrder, listOrders } from '@carwash/core/a
 import { api, read, readPages, write } from '@/store/api';
 import { moved } from './ledger';
 
-export const {
-  useOrdersInfiniteQuery,
-  useOrderQuery,
-  useConfirmOrderMutation,
-  useCancelOrderMutation,
-} = api.injectEndpoints({
+export const ordersApi = api.injectEndpoints({
   endpoints: (build) => ({
     orders: readPages(build, listOrders, ['Order', 'Product']),
     order: read(build, getOrder, ['Order', 'Product']),
@@ -15,3 +10,10 @@ export const {
     cancelOrder: write(build, cancelOrder, ['Order', 'Home', 'Activity']),
   }),
 });
+
+export const {
+  useOrdersInfiniteQuery,
+  useOrderQuery,
+  useConfirmOrderMutation,
+  useCancelOrderMutation,
+} = ordersApi;

@@ -16,6 +16,7 @@ import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
+import { useWarmCatalogue } from '@/hooks/useWarmCatalogue';
 
 interface Props {
   customer: CustomerDetail | MemberView;
@@ -78,6 +79,7 @@ export default function Member() {
   const may = useMay();
   const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
   const { query, member, asOf } = useMember(id);
+  useWarmCatalogue();
   const vehicles = member?.vehicles ?? [];
   const vehicle = vehicles.find((owned) => owned.id === vehicleId) ?? vehicles[0];
 
