@@ -5,7 +5,7 @@ import { startStandInWeChat, type StandInWeChat } from '../server/src/demo/wecha
 import type { StandInAccount } from '../server/src/demo/wechat/account';
 import { runCommand } from '../server/test/process';
 import { bindAccount } from '../server/test/wechat';
-import { expect, expectAccessible, inChinese, openAs, screenshot, test as base } from './support';
+import { expect, inChinese, inspect, openAs, screenshot, test as base } from './support';
 import type { TestShop } from './support/shop';
 
 const test = base.extend<object, { wechat: StandInWeChat }>({
@@ -29,14 +29,9 @@ async function save(page: Page, label = 'Save') {
   await expect(page.getByRole('dialog')).toBeHidden();
 }
 
-async function look(page: Page, name: string) {
-  await expectAccessible(page);
-  await screenshot(page, `wechat-${name}`);
-}
-
 async function scanShownCode(page: Page, account: StandInAccount, name: string) {
   await expect(page.getByRole('img', { name: /QR code|二维码/ })).toBeVisible();
-  await look(page, name);
+  await inspect(page, name);
   await account.scan('follower', [...account.scenes.keys()].at(-1)!);
   await expect(page.getByRole('dialog')).toBeHidden();
 }
@@ -83,7 +78,7 @@ test('the owner binds an account, past two refusals, and sets a template', async
   await openAs(page, shop.token, '/shop');
   await button(page, /Official Account/).click();
   await expect(page.getByText('No official account yet')).toBeVisible();
-  await look(page, 'unbound');
+  await inspect(page, 'unbound');
   await button(page, 'Bind an account').click();
   await fill(page, 'AppID', account.appId);
   await fill(page, 'AppSecret', 'wrong');
@@ -114,7 +109,7 @@ test('the owner binds an account, past two refusals, and sets a template', async
   await fill(page, 'File name', 'MP_verify_Ab12.txt');
   await fill(page, 'File contents', 'Ab12');
   await save(page);
-  await look(page, 'connection');
+  await inspect(page, 'connection');
   expect((await shop.call('GET', '/official-account')).templates).toEqual({
     reminder: { id: 'template-1', fields: { plate: 'car_number1', dueDate: 'time3' } },
   });
@@ -150,7 +145,7 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   const buffer = await picture.png().toBuffer();
   await (await choosing).setFiles({ name: 'banner.png', mimeType: 'image/png', buffer });
   await expect(page.getByRole('img', { name: 'Banner' })).toHaveJSProperty('naturalWidth', 1080);
-  await look(page, 'banner');
+  await inspect(page, 'banner');
   await button(page, 'Close').click();
 
   await button(page, /^Menu/).click();
@@ -160,7 +155,7 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await fill(page, 'Name', '六个汉字太长');
   await button(page, 'Done').click();
   await expect(page.getByText('at most 16 bytes')).toBeVisible();
-  await look(page, 'menu-button');
+  await inspect(page, 'menu-button');
   await fill(page, 'Name', '更多');
   await save(page, 'Done');
   await expect(button(page, /^Publish/)).toBeDisabled();
@@ -168,7 +163,7 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await fill(page, 'Name', '门店位置');
   await fill(page, 'Web address', 'example.com/map');
   await save(page, 'Done');
-  await look(page, 'menu');
+  await inspect(page, 'menu');
   await button(page, /^Publish/).click();
   await expect(page.getByText('The menu is published')).toBeVisible();
   expect(account.menu).toMatchObject([
@@ -200,11 +195,11 @@ test('a member links by QR code, and the log shows what became of their notices'
     /Sent.*剩余270.00元/,
   ]);
   await page.getByRole('article').nth(2).scrollIntoViewIfNeeded();
-  await look(page, 'log');
+  await inspect(page, 'log');
 
   await page.goto('/official-account');
   await expect(page.getByRole('group', { name: 'Linked members' })).toContainText('1');
-  await look(page, 'overview');
+  await inspect(page, 'overview');
   await page.goto(`/customers/${customerId}`);
   await button(page, /WeChat notices/).click();
   await save(page, 'Remove link');
@@ -219,7 +214,7 @@ test.describe('in Chinese', () => {
     await shop.call('PUT', '/official-account', { appId: account.appId, templates: {} });
     await openAs(page, shop.token, '/official-account');
     await expect(page.getByText('设置模板后才会发送')).toBeVisible();
-    await look(page, 'overview-zh');
+    await inspect(page, 'overview-zh');
     await button(page, /我的微信/).click();
     await scanShownCode(page, account, 'owner-code-zh');
     await expect(button(page, /我的微信/)).toContainText('已绑定');

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { startStandInWeChat, type StandInWeChat } from '../server/src/demo/wechat';
 import { newOpenId } from '../server/src/demo/wechat/account';
 import { newStorefront } from '../server/test/storefront';
-import { expect, expectAccessible, inChinese, openAs, screenshot, test } from './support';
+import { expect, inChinese, inspect, openAs, screenshot, test } from './support';
 import { bar, heading } from './support/counter';
 
 let wechat: StandInWeChat;
@@ -16,11 +16,6 @@ test.afterAll(() => wechat.close());
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
 const shown = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true })).toBeVisible();
-
-async function look(page: Page, name: string) {
-  await expectAccessible(page);
-  await screenshot(page, name);
-}
 
 /** A storefront with a banner and two cards to choose from. */
 async function openStorefront(url: string) {
@@ -55,15 +50,15 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
   await page.getByLabel('Plate').fill('粤b·12345');
   await page.getByLabel('Phone').fill('138');
   expect(blocked).toEqual([]);
-  await look(page, 'buy');
+  await inspect(page, 'buy');
   await button(page, 'Place order').click();
   await expect(page.getByLabel('Phone')).toHaveAccessibleDescription(/Enter a phone number/);
   await expect(page.getByLabel('Plate')).toHaveValue('粤b·12345');
-  await look(page, 'buy-error');
+  await inspect(page, 'buy-error');
   await page.getByLabel('Phone').fill('138 0013 8000');
   await button(page, 'Place order').dblclick();
   await expect(page.getByRole('article')).toContainText(/Online card\s+Pending/);
-  await look(page, 'buy-placed');
+  await inspect(page, 'buy-placed');
 
   const phones = [await context.newPage(), await context.newPage()];
   let arrivals = 0;
@@ -75,10 +70,10 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
     await screenshot(phone, 'orders-home');
     await button(phone, 'View orders').click();
     await expect(button(phone, /粤B12345/)).toBeVisible();
-    await look(phone, 'orders');
+    await inspect(phone, 'orders');
     await button(phone, /粤B12345/).click();
     await shown(phone, 'A new customer');
-    await look(phone, 'order');
+    await inspect(phone, 'order');
     await phone.route('**/confirm', async (route) => {
       if (++arrivals === phones.length) release();
       await bothSent;
@@ -91,7 +86,7 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
   const [winner, loser] = phones as [Page, Page];
   await shown(loser, 'This phone recorded nothing');
   await expect(button(loser, 'View member')).toBeVisible();
-  await look(loser, 'order-forestalled');
+  await inspect(loser, 'order-forestalled');
   expect((await shop.call('GET', '/customers')).items).toMatchObject([{ cardCount: 1 }]);
 
   await button(winner, 'Wash now').click();
@@ -120,7 +115,7 @@ test('staff see a changed price, whose record it is, and a product that is gone'
   await shop.call('PATCH', product, { priceFen: 60_000 });
   await bar(page, 'Confirm payment').click();
   await shown(page, 'Ordered at ¥500.00, and now ¥600.00');
-  await look(page, 'order-repriced');
+  await inspect(page, 'order-repriced');
   await bar(page, 'Confirm payment').click();
   await expect(heading(page, 'Card issued')).toBeVisible();
   expect((await shop.call('GET', '/home')).revenueFen).toBe(60_000);
@@ -168,11 +163,11 @@ test('a broadcast is scheduled on shop time and cancelled, and another is sent',
   await page.getByRole('checkbox', { name: 'Regulars' }).click();
   await shown(page, 'Linked to WeChat: 2 of 3');
   await page.getByLabel('Message').fill('Half price this weekend');
-  await look(page, 'broadcast-form');
+  await inspect(page, 'broadcast-form');
   await page.getByRole('radio', { name: 'Now' }).click();
   await button(page, 'Send now').click();
   await expect(page.getByText('Delivered to 2 of 2')).toBeVisible({ timeout: 30_000 });
-  await look(page, 'broadcasts');
+  await inspect(page, 'broadcasts');
   await button(page, 'Cancel broadcast').click();
   await button(page, 'Yes, do not send it').click();
   await expect(fleet).toContainText('Cancelled');
@@ -193,10 +188,10 @@ test.describe('in Chinese', () => {
     await page.getByRole('radio', { name: /十次卡/ }).check();
     await page.getByLabel('车牌号').fill('粤BD12345');
     await page.getByLabel('手机号').fill('13800138000');
-    await look(page, 'zh-buy');
+    await inspect(page, 'zh-buy');
     await button(page, '提交订单').click();
     await shown(page, '订单已提交');
-    await look(page, 'zh-buy-placed');
+    await inspect(page, 'zh-buy-placed');
     await button(page, '取消订单').click();
     await expect(page.getByRole('article')).toContainText('已取消');
 
@@ -204,19 +199,19 @@ test.describe('in Chinese', () => {
     await shop.call('PATCH', `/card-products/${shop.onSale.id}`, { priceFen: 60_000 });
     await openAs(page, shop.token, '/orders');
     await shown(page, '价格已变动');
-    await look(page, 'zh-orders');
+    await inspect(page, 'zh-orders');
     await page.getByRole('radio', { name: '已取消' }).click();
     await shown(page, /客户于.*自行取消/);
     await page.getByRole('radio', { name: '待付款' }).click();
     await button(page, /价格已变动/).click();
     await shown(page, '开卡给');
-    await look(page, 'zh-order');
+    await inspect(page, 'zh-order');
     await page.goto('/official-account/broadcasts');
     await expect(page.getByText('只有一位会员已绑定')).toBeVisible({ timeout: 30_000 });
-    await look(page, 'zh-broadcasts');
+    await inspect(page, 'zh-broadcasts');
     await button(page, '新建群发').click();
     await page.getByRole('checkbox').click();
     await shown(page, '共 1 位会员');
-    await look(page, 'zh-broadcast-form');
+    await inspect(page, 'zh-broadcast-form');
   });
 });

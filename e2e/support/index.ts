@@ -3,6 +3,7 @@ import { startServer, type Env, type TestServer } from './server';
 import { newShop, type TestShop } from './shop';
 
 export { expect };
+export { inspect } from './inspect';
 export { expectAccessible, openAs, screenshot } from './page';
 
 /** For `test.use`: a phone set to Simplified Chinese. */
