@@ -1,6 +1,7 @@
 import type { Page } from '@carwash/core/api/fields';
 import { FlashList } from '@shopify/flash-list';
-import { Activity, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { Freeze } from 'react-freeze';
 import { StyleSheet, View } from 'react-native';
 import { useIsCovered } from '@/hooks/useIsCovered';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
@@ -29,7 +30,7 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
   const { items, renderItem, header, empty, footer, onRefresh, onEndReached } = props;
   // Covered rows measure nothing, so a list left running would fetch every page to fill its view.
   return (
-    <Activity mode={useIsCovered() ? 'hidden' : 'visible'}>
+    <Freeze freeze={useIsCovered()}>
       {' '}
       <FlashList
         data={items}
@@ -47,7 +48,7 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
         keyboardDismissMode="on-drag"
         tabIndex={0}
       />
-    </Activity>
+    </Freeze>
   );
 }
 
