@@ -9,10 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { After } from '@/components/counter/Parts';
-import { PaymentChoice, usePayment } from '@/components/counter/PaymentChoice';
+import { usePayment } from '@/components/counter/PaymentChoice';
 import { Step, type Heading } from '@/components/counter/Step';
 import { Notice } from '@/components/Notice';
-import { Section } from '@/components/Section';
 import { useHeld } from '@/hooks/useHeld';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
 import { useCancelOrderMutation, useConfirmOrderMutation } from '@/store/api/orders';
@@ -68,6 +67,7 @@ export function OrderStep({ latest, ...heading }: Heading & { latest: Order }) {
       {...heading}
       call={call}
       bar={bar ?? undefined}
+      payment={product ? payment : undefined}
       outlook={product && <After card={issue(product, shopDay(new Date())).after} />}
     >
       {change && (
@@ -78,14 +78,7 @@ export function OrderStep({ latest, ...heading }: Heading & { latest: Order }) {
         />
       )}
       <OrderCard order={order} />
-      {product && (
-        <>
-          <Recipient order={order} />
-          <Section title={t('counter.payment')}>
-            <PaymentChoice label={t('counter.payment')} payment={payment} />
-          </Section>
-        </>
-      )}
+      {product && <Recipient order={order} />}
       <Button variant="outline" label={t('orders.cancel')} onPress={() => setCancelling(true)} />
       {cancelling && (
         <ConfirmSheet
