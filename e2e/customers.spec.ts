@@ -37,6 +37,15 @@ test('search takes text as it is typed, and offers near matches last', async ({ 
   await expect(page.getByText('No customer matches')).toBeVisible();
 });
 
+test('a customer found by their second car opens with that car chosen', async ({ page, shop }) => {
+  const { customerId } = await twoCustomers(shop);
+  await shop.call('POST', '/vehicles', { plate: '京A55555', customerId });
+  await openAs(page, shop.token, '/customers');
+  await fill(page, { [SEARCH]: 'a555' });
+  await row(page, '京A55555').click();
+  await expect(page.getByRole('radio', { name: '京A55555' })).toBeChecked();
+});
+
 test('a customer who is not saved on the phone is still found', async ({ page, shop }) => {
   await twoCustomers(shop);
   await openAs(page, shop.token, '/customers');

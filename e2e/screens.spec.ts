@@ -111,8 +111,10 @@ for (const [language, locale] of [
       await press('button', group.name, 'member-groups');
       await page.reload();
       await press('button', new RegExp(`^${words.move}$`), 'move');
-      for (const route of ['/groups', '/scan', '/nowhere', '/messaging']) await visit(route);
+      for (const route of ['/groups', '/scan', '/messaging']) await visit(route);
       await press('button', texts[language].statement.title, 'messaging-statement');
+      await page.goto('/nowhere');
+      await look('not-found');
       await visit('/vehicles/new?plate=AA1111', 'new-vehicle');
       await fill(page, { [words.phone]: '13800138000' });
       await press('button', common[language].save);

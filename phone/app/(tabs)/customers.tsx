@@ -1,3 +1,4 @@
+import { searchTerm } from '@carwash/core/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,12 +8,11 @@ import { Column, Inline } from '@/components/Layout';
 import { List } from '@/components/List';
 import { CustomerFilters } from '@/components/members/CustomerFilters';
 import { CustomerLine } from '@/components/members/CustomerLine';
-import { memberLink } from '@/components/members/links';
 import { useCustomerSearch } from '@/components/members/useCustomerSearch';
 import { Screen } from '@/components/Screen';
 import { Skeleton } from '@/components/Skeleton';
 import { useSavedList } from '@/hooks/useSavedList';
-import { listed, type Filters } from '@/services/saved-search';
+import { listed, type Filters, type Listed } from '@/services/saved-search';
 
 const scan = () => router.push('/scan');
 
@@ -24,10 +24,16 @@ function Customers() {
   const filters = { ...chosen, groupId: groups.find(({ id }) => id === chosen.groupId)?.id };
   const search = useCustomerSearch(filters);
 
+  // Someone found by their second car must not have the wash put down to their first.
+  function open({ id, plates }: Listed) {
+    const plate = search.term && plates.find((each) => searchTerm(each).includes(search.term));
+    router.push({ pathname: '/customers/[id]', params: { id, ...(plate && { plate }) } });
+  }
+
   const filtered = !!(filters.groupId ?? filters.notSeenDays);
   const advice = search.onlySaved ? 'noMatchSaved' : filtered ? 'noMatchFiltered' : 'noMatchWhy';
   const empty =
-    search.searching || filtered ? (
+    search.term || filtered ? (
       <Empty icon="search" title={t('members.noMatch')} detail={t(`members.${advice}`)} />
     ) : (
       <Empty
@@ -51,7 +57,7 @@ function Customers() {
       onRefresh={search.refresh}
       onEndReached={search.loadMore}
       renderItem={(found) => (
-        <CustomerLine customer={listed(found)} onPress={() => router.push(memberLink(found.id))} />
+        <CustomerLine customer={listed(found)} onPress={() => open(listed(found))} />
       )}
     />
   );

@@ -101,7 +101,7 @@ export function useCustomerSearch(filters: Filters = {}) {
     box,
     status,
     found,
-    searching: !!term,
+    term,
     /** No more matches are on their way. */
     settled: paused && near !== null && (onlySaved || !!answer),
     onlySaved,

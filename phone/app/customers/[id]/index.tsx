@@ -77,11 +77,18 @@ function Details({ customer, vehicle }: Props) {
 export default function Member() {
   const { t } = useTranslation();
   const may = useMay();
-  const { id, vehicleId } = useLocalSearchParams<{ id: string; vehicleId?: string }>();
+  const { id, vehicleId, plate } = useLocalSearchParams<{
+    id: string;
+    vehicleId?: string;
+    plate?: string;
+  }>();
   const { query, member, asOf } = useMember(id);
   useWarmCatalogue();
   const vehicles = member?.vehicles ?? [];
-  const vehicle = vehicles.find((owned) => owned.id === vehicleId) ?? vehicles[0];
+  const vehicle =
+    vehicles.find((owned) => owned.id === vehicleId) ??
+    vehicles.find((owned) => owned.plate === plate) ??
+    vehicles[0];
 
   const edit = may('customers') && !asOf && (
     <IconButton
