@@ -1,4 +1,4 @@
-import { searchTerm } from '@carwash/core/search';
+import { searchText } from '@carwash/core/search';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,8 @@ function Customers() {
 
   // Someone found by their second car must not have the wash put down to their first.
   function open({ id, plates }: Listed) {
-    const plate = search.term && plates.find((each) => searchTerm(each).includes(search.term));
+    const plate =
+      search.term && plates.find((each) => searchText(null, null, [each]).includes(search.term));
     router.push({ pathname: '/customers/[id]', params: { id, ...(plate && { plate }) } });
   }
 
