@@ -22,7 +22,7 @@ export function usePlateLookup(): (plate: string) => Promise<KnownVehicle | null
     const saved = savedVehicle(parts, plate);
     if (saved && !isOnline()) return saved;
     // The saved owner is nearly always right, and asking for them now saves a round trip.
-    if (saved) prefetchCustomer({ params: { id: saved.customerId } });
+    if (saved) void prefetchCustomer({ params: { id: saved.customerId } });
     return ask({ query: { plate }, timeoutMs: saved && PATIENCE_MS })
       .unwrap()
       .then(
