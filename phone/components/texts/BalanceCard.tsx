@@ -6,10 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { FigureCard } from '@/components/FigureCard';
+import { Meter } from '@/components/Meter';
 import { Notice } from '@/components/Notice';
 import { Text } from '@/components/Text';
 import { useMay } from '@/hooks/useMay';
 import { CodeSheet } from './CodeSheet';
+
+/** A balance has no ceiling, so the meter starts to fall at this many texts. */
+const PLENTY_OF_TEXTS = 200;
 
 export function BalanceCard({ messaging }: { messaging: Messaging }) {
   const { smsBalanceFen, smsEnabled, daysLeft } = messaging;
@@ -33,6 +37,7 @@ export function BalanceCard({ messaging }: { messaging: Messaging }) {
         note={notes.join(' · ')}
         badge={low && <Chip tone="warning" label={t('texts.low')} />}
       >
+        {count > 0 && <Meter left={Math.min(count / PLENTY_OF_TEXTS, 1)} low={low} />}
         {smsEnabled && count === 0 && <Notice title={t('texts.spent')} />}
         {may('owner') ? (
           <Button label={t('texts.topUp.action')} onPress={() => setToppingUp(true)} />
