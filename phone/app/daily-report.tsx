@@ -2,7 +2,7 @@ import { editDailyReport, type DailyReportSettings } from '@carwash/core/api/ana
 import { readClock } from '@carwash/core/shop-time';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Field } from '@/components/Field';
+import { TimeField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { Loaded } from '@/components/Loaded';
 import { Row, RowGroup } from '@/components/Row';
@@ -24,12 +24,11 @@ function TimeSheet({ time, onClose }: Pick<DailyReportSettings, 'time'> & { onCl
   });
   return (
     <FormSheet title={t('analytics.report.title')} form={form} onClose={onClose}>
-      <Field
+      <TimeField
         form={form}
         name="time"
         label={t('analytics.report.time')}
         hint={t('analytics.report.timeHint')}
-        keyboardType="numbers-and-punctuation"
       />
     </FormSheet>
   );

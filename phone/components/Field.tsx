@@ -1,6 +1,7 @@
 import { useController, type FieldValues, type Path } from 'react-hook-form';
 import type { ApiForm } from '@/hooks/useApiForm';
 import { DateBox, type DateBoxProps } from './DateBox';
+import { ClockButton } from './frame/ClockButton';
 import { Labelled, type Labelling } from './Labelled';
 import { OptionGroup, OptionRow } from './OptionRow';
 import { Segments } from './Segments';
@@ -42,6 +43,12 @@ export function PhoneField<V extends FieldValues>(props: InForm<V, TextBoxProps>
 export function DateField<V extends FieldValues>({ form, name, ...box }: InForm<V, DateBoxProps>) {
   const { value, onChange, error } = useField(form, name);
   return <DateBox value={value ?? null} onChange={onChange} error={error} {...box} />;
+}
+
+export function TimeField<V extends FieldValues>(props: InForm<V, TextBoxProps>) {
+  const { value, onChange } = useField(props.form, props.name);
+  const picker = <ClockButton typed={value} onPick={onChange} />;
+  return <Field keyboardType="numbers-and-punctuation" right={picker} {...props} />;
 }
 
 export function ToggleField<V extends FieldValues>({ form, name, ...row }: InForm<V, ToggleProps>) {

@@ -2,7 +2,7 @@ import { addBroadcast, MASS_SEND } from '@carwash/core/api/broadcasts';
 import { clockTime, day } from '@carwash/core/api/fields';
 import { addDays, readClock, shopDay, shopInstant, type Day } from '@carwash/core/shop-time';
 import { useTranslation } from 'react-i18next';
-import { ChoiceField, DateField, Field, useField } from '@/components/Field';
+import { ChoiceField, DateField, Field, TimeField, useField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { Labelled } from '@/components/Labelled';
 import { Loaded } from '@/components/Loaded';
@@ -92,12 +92,11 @@ export function BroadcastSheet({ onClose }: { onClose: () => void }) {
       {later && (
         <>
           <DateField form={form} name="date" label={t('broadcasts.date')} min={today} />
-          <Field
+          <TimeField
             form={form}
             name="sendAt"
             label={t('broadcasts.time')}
             hint={t('broadcasts.timeHint')}
-            keyboardType="numbers-and-punctuation"
           />
         </>
       )}

@@ -1,40 +1,31 @@
 import { shopDay, shopInstant } from '@carwash/core/shop-time';
-import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
+import { StyleSheet } from 'react-native';
 import type { DateBoxProps } from '@/components/DateBox';
 import { Icon } from '@/components/Icon';
-import { Sheet } from '@/components/Sheet';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
-import { useLanguage } from '@/hooks/useLanguage';
 import { useShopTime } from '@/hooks/useShopTime';
 import { space } from '@/theme';
+import { ShopPicker } from './ShopPicker';
 
 export function DateInput({ label, value, onChange, min, max }: DateBoxProps) {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { day } = useShopTime();
-  const [draft, setDraft] = useState<Date | null>(null);
+  const [start, setStart] = useState<Date | null>(null);
   const shown = value ? day(value) : t('common.chooseDate');
 
   function finish(chosen?: Date) {
-    setDraft(null);
+    setStart(null);
     if (chosen) onChange(shopDay(chosen));
   }
 
-  const calendar = {
-    timeZoneName: 'Asia/Shanghai',
-    minimumDate: min ? shopInstant(min) : undefined,
-    maximumDate: max ? shopInstant(max, '23:59') : undefined,
-  };
   return (
     <>
       <Tap
         aria-label={`${label}, ${shown}`}
-        onPress={() => setDraft(value ? shopInstant(value, '12:00') : new Date())}
+        onPress={() => setStart(value ? shopInstant(value, '12:00') : new Date())}
         style={styles.opener}
       >
         <Icon name="calendar-outline" size={20} />
@@ -42,28 +33,15 @@ export function DateInput({ label, value, onChange, min, max }: DateBoxProps) {
           {shown}
         </Text>
       </Tap>
-      {draft && Platform.OS === 'android' && (
-        <DateTimePicker
-          {...calendar}
-          value={draft}
-          onChange={({ type }, chosen) => finish(type === 'set' ? chosen : undefined)}
-        />
-      )}
-      {draft && Platform.OS === 'ios' && (
-        <Sheet
+      {start && (
+        <ShopPicker
+          mode="date"
           title={label}
-          onClose={() => finish()}
-          footer={<Button label={t('common.done')} onPress={() => finish(draft)} />}
-        >
-          <DateTimePicker
-            {...calendar}
-            value={draft}
-            display="inline"
-            themeVariant="dark"
-            locale={language}
-            onChange={(_, chosen) => chosen && setDraft(chosen)}
-          />
-        </Sheet>
+          start={start}
+          minimumDate={min ? shopInstant(min) : undefined}
+          maximumDate={max ? shopInstant(max, '23:59') : undefined}
+          onClose={finish}
+        />
       )}
     </>
   );
