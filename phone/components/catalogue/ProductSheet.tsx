@@ -7,7 +7,7 @@ import { ChoiceField, Field, ToggleField } from '@/components/Field';
 import { Notice } from '@/components/Notice';
 import { MoneyField, WholeField } from '@/components/NumberField';
 import { Text } from '@/components/Text';
-import { useApiForm } from '@/hooks/useApiForm';
+import { useApiForm, type Unreadable } from '@/hooks/useApiForm';
 import {
   useAddProductMutation,
   useEditProductMutation,
@@ -31,11 +31,13 @@ const blank: Draft = {
   active: true,
 };
 
+const missing: Unreadable = { unreadable: 'required' };
+
 /** What was typed for another type stays in the form, in case of a change of mind, but is not sent. */
 const termsOf = (draft: Draft) => ({
   ...draft,
-  bonusFen: draft.type === 'storedBonus' ? draft.bonusFen : 0,
-  uses: draft.type === 'count' ? draft.uses : null,
+  bonusFen: draft.type === 'storedBonus' ? (draft.bonusFen ?? missing) : 0,
+  uses: draft.type === 'count' ? (draft.uses ?? missing) : null,
 });
 
 interface Props {
