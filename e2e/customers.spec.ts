@@ -156,6 +156,8 @@ test('offline after a restart, lookups work and nothing can be charged', async (
 
   await page.unrouteAll();
   await expect(button(page, 'Statement')).toBeVisible({ timeout: 15_000 });
+  await expect(page.getByText(/Saved copy/).filter({ visible: true })).toHaveCount(0);
+  await button(page, 'Back').click();
   await expect(page.getByText(/Saved copy/)).toHaveCount(0);
 });
 
