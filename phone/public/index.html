@@ -18,14 +18,15 @@
       #root {
         display: flex;
       }
-      /* Until the app has come, which takes a while on a weak signal. */
+      /* A drop of water until the app has come, which takes a while on a weak signal. */
       #root:empty::before {
         content: '';
-        width: 96px;
-        height: 96px;
+        width: 64px;
+        height: 64px;
         margin: auto;
-        border-radius: 24px;
-        background: #c8f000 url('/favicon.ico') center / 48px no-repeat;
+        border-radius: 4px 50% 50%;
+        background: #c8f000;
+        transform: rotate(45deg);
         animation: pulse 700ms alternate infinite;
       }
       @keyframes pulse {
