@@ -7,6 +7,7 @@ import { z } from 'zod';
 import type { Db } from '../database/db';
 import { isKnownKey } from '../ledger/request-keys';
 import { createAuthenticator, type Account, type Member } from './caller';
+import { compiled } from './compiled';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -51,7 +52,7 @@ function refusalFor(route: Route, { staff, shop }: Account): Refusal | undefined
 }
 
 const part = (schema: z.ZodType | undefined, input: unknown) =>
-  schema && valid(schema, input ?? {});
+  schema && valid(compiled(schema), input ?? {});
 
 const documented = (route: Route) => ({
   summary: route.summary,
@@ -96,7 +97,7 @@ export function createApi(app: FastifyInstance, db: Db): Api {
       const form = FORM_TYPE.exec(request.headers['content-type'] ?? '')?.[1]?.toLowerCase();
       if (form && form !== route.consumes) throw invalidField('body', 'invalid');
       return {
-        key: route.keyed && valid(keyHeader, request.headers)['idempotency-key'],
+        key: route.keyed && valid(compiled(keyHeader), request.headers)['idempotency-key'],
         params: part(route.params, request.params),
         query: part(route.query, request.query),
         body: part(route.body, request.body),
@@ -118,12 +119,8 @@ export function createApi(app: FastifyInstance, db: Db): Api {
         schema: documented(route),
         onRequest: (request) => admit(route, request),
         async handler(request, reply) {
-          const call = {
-            ...(await receive(route, request)),
-            caller: request.caller,
-            request,
-            reply,
-          };
+          const received = await receive(route, request);
+          const call = { caller: request.caller, request, reply, ...received };
           const answer = await handler(call as unknown as Call<typeof route>);
           if (route.answer) return answer;
           return route.produces ? reply : reply.code(204).send();

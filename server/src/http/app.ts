@@ -10,6 +10,7 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { createApi, type Api } from './api';
+import { compiled } from './compiled';
 import { answerError } from './errors';
 import { serveWebApp } from './web-app';
 
@@ -47,8 +48,9 @@ function readJsonBodies(app: FastifyInstance) {
 function logAnswers(app: FastifyInstance) {
   // The route's pattern, not its address: a query may hold a phone number and a path a secret.
   app.addHook('onResponse', (request, { statusCode: status, elapsedTime }, done) => {
-    const line = { method: request.method, route: request.routeOptions.url, status };
-    request.log.info({ ...line, staffId: request.caller?.staff?.id, ms: Math.round(elapsedTime) });
+    const { method, routeOptions, caller } = request;
+    const ms = Math.round(elapsedTime);
+    request.log.info({ method, route: routeOptions.url, status, staffId: caller?.staff?.id, ms });
     done();
   });
 }
@@ -73,7 +75,7 @@ export async function createApp(
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
       (answer) =>
-        JSON.stringify(schema.parse(answer)),
+        JSON.stringify(compiled(schema).parse(answer)),
   );
   app.setErrorHandler(answerError);
   readJsonBodies(app);

@@ -11,8 +11,7 @@ import { createSettler } from './settle';
 /** A service that is off sale can still be had with a card that was sold for it. */
 function wash(facts: Facts) {
   const [vehicle, service] = [found(facts.vehicle), found(facts.service)];
-  const onSale = service.active && !service.archived;
-  if (!onSale && facts.card?.serviceId !== service.id) throw new Refusal('not_found');
+  if (!service.onSale && facts.card?.serviceId !== service.id) throw new Refusal('not_found');
   const details = {
     vehicleId: vehicle.id,
     plate: vehicle.plate,
@@ -28,29 +27,29 @@ export function moneyRoutes(api: Api, context: Context): void {
 
   api.on(routes.issueCard, ({ caller, key, body }) =>
     settle(caller, key, {
-      ...body,
       request: ['issue', body],
+      ...body,
       names: { customerId: body.customerId, productId: body.productId },
       decide: (facts, today, at) =>
-        issuing(found(facts.product), { ...body, staffId: caller.staff.id }, today, at),
+        issuing(found(facts.product), { staffId: caller.staff.id, ...body }, today, at),
     }),
   );
 
   api.on(routes.redeemCard, ({ caller, key, params, body }) =>
     settle(caller, key, {
-      ...body,
       request: ['redeem', params, body],
+      ...body,
       names: { cardId: params.id, vehicleId: body.vehicleId, serviceId: body.serviceId },
       decide(facts, today, at) {
         const card = found(facts.card);
         const { vehicle, service, details } = wash(facts);
         if (vehicle.customerId !== card.customerId) throw new Refusal('not_their_vehicle');
         return {
-          ...rules.redeem(card, service, today),
           kind: 'redeem',
           card,
           details,
           lastVisitAt: at,
+          ...rules.redeem(card, service, today),
         };
       },
     }),
@@ -58,30 +57,30 @@ export function moneyRoutes(api: Api, context: Context): void {
 
   api.on(routes.topUpCard, ({ caller, key, params, body }) =>
     settle(caller, key, {
-      ...body,
       request: ['topup', params, body],
+      ...body,
       names: { cardId: params.id, productId: body.productId },
       decide(facts, today) {
         const [card, product] = [found(facts.card), found(facts.product)];
         const details = { ...sold(product, today), ...paid(body.payment) };
-        return { ...rules.topUp(card, product, today), kind: 'topup', card, details };
+        return { kind: 'topup', card, details, ...rules.topUp(card, product, today) };
       },
     }),
   );
 
   api.on(routes.sellCashWash, ({ caller, key, body }) =>
     settle(caller, key, {
-      ...body,
       request: ['cash_wash', body],
+      ...body,
       names: { vehicleId: body.vehicleId, serviceId: body.serviceId },
       decide(facts, _today, at) {
         const { service, details } = wash(facts);
         return {
-          ...rules.cashWash(service),
           kind: 'cash_wash',
           card: null,
           details: { ...details, ...paid(body.payment) },
           lastVisitAt: at,
+          ...rules.cashWash(service),
         };
       },
     }),
@@ -89,17 +88,17 @@ export function moneyRoutes(api: Api, context: Context): void {
 
   api.on(routes.refundCard, ({ caller, key, params, body }) =>
     settle(caller, key, {
-      ...body,
       request: ['refund', params, body],
+      ...body,
       names: { cardId: params.id },
       decide(facts, today) {
         const card = found(facts.card);
         return {
-          ...rules.refund(card, today),
           kind: 'refund',
           card,
           details: { note: body.reason, ...paid(body.payment ?? { method: 'cash' }) },
           alongside: reportCorrection(caller.staff, 'refund'),
+          ...rules.refund(card, today),
         };
       },
     }),

@@ -89,12 +89,7 @@ export function toPosting(
     entry,
     notice:
       kind === 'redeem' && texts
-        ? usageNotice(
-            { ...texts, shopName: shop.name },
-            customer.phone,
-            toTransaction(entry),
-            entry.createdAt,
-          )
+        ? usageNotice({ shopName: shop.name, ...texts }, customer.phone, entry, entry.createdAt)
         : null,
     // A template cannot say that a charge was undone, so a reversal would read as a second one.
     accountNotice:

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { Settlement } from '@carwash/core/api/ledger';
 import { REPEAT_WINDOW_MS } from '@carwash/core/charging';
 import { found, Refusal } from '@carwash/core/refusals';
@@ -48,9 +48,7 @@ export function createSettler({ db, signals }: Context) {
 
   return async (caller: Member, requestKey: string, operation: Operation): Promise<Settlement> => {
     const { shopId, id: staffId } = caller.staff;
-    const requestHash = createHash('sha256')
-      .update(JSON.stringify(operation.request))
-      .digest('base64url');
+    const requestHash = hash('sha256', JSON.stringify(operation.request), 'base64url');
     const guardsRepeats = operation.allowRepeat !== true;
 
     for (let tries = 0; tries < MOST_TRIES; tries++) {
@@ -58,11 +56,11 @@ export function createSettler({ db, signals }: Context) {
         ? new Date(now().getTime() - REPEAT_WINDOW_MS).toISOString()
         : null;
       const facts = await readFacts({
-        ...operation.names,
         shopId,
         staffId,
         requestKey,
         repeatsSince,
+        ...operation.names,
       });
       if (facts.earlier) return replay(facts.earlier, requestHash);
       try {

@@ -21,8 +21,8 @@ const call = (url: URL) =>
   new Promise<Submission>((resolve) => {
     const secure = url.protocol === 'https:';
     let connected = false;
-    (secure ? https : http)
-      .get(url, { signal: AbortSignal.timeout(ANSWER_TIMEOUT_MS) }, (response) => {
+    const request = (secure ? https : http)
+      .get(url, (response) => {
         const status = response.resume().statusCode ?? 0;
         resolve({ result: resultOf(status), detail: `HTTP ${status}` });
       })
@@ -30,9 +30,12 @@ const call = (url: URL) =>
         connected = !socket.connecting;
         if (!connected) socket.once(secure ? 'secureConnect' : 'connect', () => (connected = true));
       })
-      .on('error', ({ code, name }: NodeJS.ErrnoException) =>
-        resolve({ result: connected ? 'no_answer' : 'try_later', detail: code ?? name }),
+      .on('error', ({ code, message }: NodeJS.ErrnoException) =>
+        resolve({ result: connected ? 'no_answer' : 'try_later', detail: code ?? message }),
       );
+    // Not an abort signal, whose timer would outlive every text by the whole wait.
+    const patience = setTimeout(() => request.destroy(new Error('timed out')), ANSWER_TIMEOUT_MS);
+    request.on('close', () => clearTimeout(patience));
   });
 
 /** Kannel's HTTP `sendsms` interface. `address` carries the user name and password. */
@@ -48,7 +51,9 @@ export const kannel = (address: string): Gateway => ({
       'dlr-mask': String(EVERY_REPORT),
       'dlr-url': `${reportUrl}?status=%d`,
     };
-    for (const [name, value] of Object.entries(fields)) url.searchParams.set(name, value);
+    const query = new URLSearchParams(url.search);
+    for (const [name, value] of Object.entries(fields)) query.set(name, value);
+    url.search = query.toString();
     return call(url);
   },
 });
