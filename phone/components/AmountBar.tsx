@@ -20,17 +20,17 @@ export function AmountBar({ amount, caption, label, onPress, busy, disabled }: P
       onPress={() => onPress()}
       style={[styles.bar, { backgroundColor: ground }, !disabled && styles.glow]}
     >
-      <View style={styles.amount}>
+      <View>
         <Text variant="section" style={{ color }}>
           {amount}
         </Text>
         {!!caption && (
-          <Text variant="caption" numberOfLines={1} style={{ color }}>
+          <Text variant="caption" numberOfLines={1} style={[styles.caption, { color }]}>
             {caption}
           </Text>
         )}
       </View>
-      <Text variant="header" style={{ color }}>
+      <Text variant="header" style={[styles.label, { color }]}>
         {label}
       </Text>
       {busy ? (
@@ -53,5 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.summary,
   },
   glow: { boxShadow: shadows.glow },
-  amount: { flex: 1 },
+  caption: { maxWidth: 140 },
+  // The words give way, so that an amount is never split over two lines.
+  label: { flex: 1, textAlign: 'right' },
 });
