@@ -78,6 +78,38 @@ test('missed days are caught up with one reminder each, unless the date has pass
   expect(await shop.remindedAt(13, '09:00')).toEqual([leadMissed.plate]);
 });
 
+test('one that the account could not send is tried once a day until it goes', async () => {
+  const shop = await newShop();
+  const { plate } = await shop.vehicleDue('inspection', 7);
+  shop.account.trouble = 40164;
+  expect(await shop.remindedAt(0, '09:00')).toEqual([plate]);
+  await shop.settlesAt(['oa_address_not_listed']);
+  expect(await shop.remindedAt(0, '12:00', queueReminders)).toEqual([]);
+  shop.account.trouble = 45009;
+  expect(await shop.remindedAt(1, '09:00')).toEqual([plate]);
+  await shop.settlesAt(['oa_address_not_listed', 'oa_quota_spent']);
+
+  shop.account.trouble = null;
+  expect(await shop.remindedAt(4, '08:00', queueReminders)).toEqual([plate]);
+  await shop.settlesAt(['oa_address_not_listed', 'oa_quota_spent', 'sent']);
+  expect(await shop.remindedAt(5, '09:00')).toEqual([]);
+  expect(shop.account.notices).toHaveLength(1);
+});
+
+test('one that the member refused, or that is for an old date, is not tried again', async () => {
+  const shop = await newShop();
+  await shop.vehicleDue('inspection', 7);
+  const renewed = await shop.vehicleDue('insurance', 8);
+  shop.account.trouble = 43004;
+  await shop.remindedAt(0, '09:00');
+  await shop.settlesAt(['oa_not_following']);
+  shop.account.trouble = 40164;
+  expect(await shop.remindedAt(1, '09:00')).toEqual([renewed.plate]);
+  await shop.settlesAt(['oa_not_following', 'oa_address_not_listed']);
+  await shop.call('PATCH', `/vehicles/${renewed.id}`, { insuranceDue: dayOf(20) });
+  expect(await shop.remindedAt(2, '09:00')).toEqual([]);
+});
+
 test('an early run by command leaves the rest of the day to 09:00', async () => {
   const shop = await newShop();
   const early = await shop.vehicleDue('inspection', 30);

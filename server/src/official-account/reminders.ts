@@ -1,6 +1,6 @@
 import { reminderStage, reminderWords, type DueItem } from '@carwash/core/notices';
 import { FINAL_REMINDER_DAYS, REMINDER_CLOCK } from '@carwash/core/official-account';
-import { addDays, shopClock, shopDay, type Day } from '@carwash/core/shop-time';
+import { addDays, shopClock, shopDay, shopInstant, type Day } from '@carwash/core/shop-time';
 import { sql } from 'kysely';
 import { isTrading } from '../accounts/trading';
 import { now } from '../clock';
@@ -29,6 +29,28 @@ async function duesAhead(db: Db, shopId: string, from: Day, to: Day) {
   return dueSoon('insurance').unionAll(dueSoon('inspection')).execute();
 }
 
+/** The words of the reminders that failed on those days for a fault of the account or the network. */
+async function heldUpBetween(db: Db, shopId: string, from: Day, before: Day) {
+  const heldUp = await db
+    .selectFrom('messages')
+    .select('body')
+    .where('shopId', '=', shopId)
+    .where('createdAt', '>=', shopInstant(from).toISOString())
+    .where('createdAt', '<', shopInstant(before).toISOString())
+    .where(
+      // Naming each status lets the index find the later messages.
+      sql<boolean>`channel = 'oa' and status = 'failed' and template = 'reminder'
+        and reason not in ('oa_no_answer', 'oa_undelivered', 'oa_not_following', 'oa_refused')
+        and not exists (
+          select from messages as later
+          where shop_id = messages.shop_id and channel = 'oa' and status in ('queued', 'sent', 'failed')
+            and seq > messages.seq and body = messages.body
+        )`,
+    )
+    .execute();
+  return new Set(heldUp.map(({ body }) => body));
+}
+
 /** The record of a reminder and its notice commit together, so nothing repeats or loses one. */
 const remindShop = (db: Db, shopId: string, at: Date) =>
   db.transaction().execute(async (trx) => {
@@ -43,20 +65,22 @@ const remindShop = (db: Db, shopId: string, at: Date) =>
     const horizon = addDays(today, Math.max(leadDays, FINAL_REMINDER_DAYS));
     const queued: string[] = [];
     const dues = (await isTrading(trx, shopId)) ? await duesAhead(trx, shopId, today, horizon) : [];
+    const heldUp = await heldUpBetween(trx, shopId, addDays(from, -1), today);
     for (const dueItem of dues) {
       const { vehicleId, customerId, item, due } = dueItem;
       const stage = reminderStage(due, leadDays, { from, today });
-      if (!stage) continue;
-      const isFirst = await trx
-        .insertInto('oaReminders')
-        .values({ vehicleId, item, due, stage, day: today })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning('day')
-        .executeTakeFirst();
-      if (!isFirst) continue;
-      queued.push(
-        await queueNotice(trx, { shopId, customerId }, reminderWords(shop.name, dueItem)),
-      );
+      const isFirst =
+        stage &&
+        (await trx
+          .insertInto('oaReminders')
+          .values({ vehicleId, item, due, stage, day: today })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('day')
+          .executeTakeFirst());
+      const words = reminderWords(shop.name, dueItem);
+      if (isFirst || heldUp.has(words.body)) {
+        queued.push(await queueNotice(trx, { shopId, customerId }, words));
+      }
     }
     // A run before the hour leaves today open for the run at the hour.
     const through = shopClock(at) < REMINDER_CLOCK ? addDays(today, -1) : today;
