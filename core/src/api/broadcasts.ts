@@ -89,7 +89,7 @@ export const addBroadcast = route({
 export const cancelBroadcast = route({
   method: 'POST',
   path: '/broadcasts/:id/cancel',
-  summary: 'Cancel a broadcast that has not started to go out',
+  summary: 'Cancel a broadcast that WeChat has not taken',
   access: 'settings',
   params: byId,
   answer: broadcastSchema,

@@ -51,7 +51,7 @@ export function BroadcastCard({ broadcast, onCancel }: Props) {
         </Text>
       )}
       {reason === 'oa_no_answer' && <Text tone="muted">{t('broadcasts.mayHaveGone')}</Text>}
-      {status === 'scheduled' && (
+      {(status === 'scheduled' || status === 'sending') && (
         <Button variant="outline" size="small" label={t('broadcasts.cancel')} onPress={onCancel} />
       )}
     </Card>

@@ -148,7 +148,7 @@ it("turns to failed when WeChat's review stops it", async () => {
   expect(await shop.latest()).toMatchObject({ status: 'failed', reason: 'oa_mass_rejected' });
 });
 
-it('waits out a busy WeChat for an hour, and no longer', async () => {
+it('waits out a busy WeChat for an hour, unless it is cancelled', async () => {
   const shop = await newShop();
   const groupIds = [await shop.pair()];
   async function whileBusy(content: string) {
@@ -159,6 +159,7 @@ it('waits out a busy WeChat for an hour, and no longer', async () => {
     await expect.poll(() => part.execute()).toMatchObject([{ reason: 'oa_unreachable' }]);
     expect((await shop.latest()).status).toBe('sending');
     shop.account.trouble = null;
+    return id;
   }
   await whileBusy('First');
   await after(MINUTE_MS);
@@ -166,6 +167,9 @@ it('waits out a busy WeChat for an hour, and no longer', async () => {
   await whileBusy('Second');
   await after(2 * HOUR_MS);
   await shop.expectLatest({ status: 'failed', reason: 'oa_unreachable' });
+  await shop.call('POST', `/broadcasts/${await whileBusy('Third')}/cancel`);
+  await after(MINUTE_MS);
+  await shop.expectLatest({ status: 'cancelled' });
   expect(shop.account.massSends).toHaveLength(1);
 });
 
@@ -177,9 +181,10 @@ it.each([
   const reported = new Promise((resolve) => {
     shop.account.onMassSend = (_sent, report) => new Promise(() => resolve(report()));
   });
-  await shop.schedule([await shop.pair()]);
+  const { id } = await shop.schedule([await shop.pair()]);
   unanswered.push(sendBroadcasts(server.context));
   await reported;
+  expect((await shop.send('POST', `/broadcasts/${id}/cancel`)).body.code).toBe('already_sent');
   await after(ms);
   await shop.expectLatest(expected);
   expect(shop.account.massSends).toHaveLength(1);

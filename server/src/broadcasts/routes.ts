@@ -34,6 +34,21 @@ const alreadyScheduled = (trx: Db, shopId: string, terms: Terms, earlierByMs: nu
     .where('sendAt', '<=', terms.sendAt.toISOString())
     .executeTakeFirst();
 
+/** Between tries, one that WeChat has certainly not taken can still be stopped. */
+async function withdrawParts(trx: Db, broadcastId: string): Promise<void> {
+  await trx
+    .deleteFrom('broadcastParts')
+    .where('broadcastId', '=', broadcastId)
+    .where(sql<boolean>`unanswered = 0 and remote_id is null`)
+    .execute();
+  const mayHaveGone = await trx
+    .selectFrom('broadcastParts')
+    .select('clientMsgId')
+    .where('broadcastId', '=', broadcastId)
+    .executeTakeFirst();
+  if (mayHaveGone) throw new Refusal('already_sent');
+}
+
 const logged = (action: string, { groupNames, content }: BroadcastRow) => ({
   action,
   subject: groupNames.join(', '),
@@ -88,7 +103,8 @@ export function broadcastRoutes(api: Api, context: Context): void {
       const locked = shopBroadcasts(trx, staff.shopId).where('id', '=', id).forNoKeyUpdate();
       const broadcast = found(await locked.executeTakeFirst());
       if (broadcast.status === 'cancelled') return broadcast;
-      if (broadcast.status !== 'scheduled') throw new Refusal('already_sent');
+      if (broadcast.status === 'sending') await withdrawParts(trx, id);
+      else if (broadcast.status !== 'scheduled') throw new Refusal('already_sent');
       const cancelled = { status: 'cancelled' } as const;
       await trx.updateTable('broadcasts').set(cancelled).where('id', '=', id).execute();
       await recordActivity(trx, staff, logged('broadcast_cancelled', broadcast));

@@ -34,7 +34,7 @@ async function obstacleTo(
   return recipients < MASS_SEND.fewestRecipients ? 'oa_one_recipient' : null;
 }
 
-/** Fixes the recipients of one due broadcast, past cancelling. False when none is due. */
+/** Fixes the recipients of one due broadcast. False when none is due. */
 export const startNextDue = (db: Db): Promise<boolean> =>
   db.transaction().execute(async (trx) => {
     const at = now();
