@@ -5,7 +5,7 @@ import { startStandInWeChat, type StandInWeChat } from '../server/src/demo/wecha
 import type { StandInAccount } from '../server/src/demo/wechat/account';
 import { runCommand } from '../server/test/process';
 import { bindAccount } from '../server/test/wechat';
-import { expect, inChinese, inspect, openAs, screenshot, test as base } from './support';
+import { expect, inChinese, inspect, openAs, test as base } from './support';
 import type { TestShop } from './support/shop';
 
 const test = base.extend<object, { wechat: StandInWeChat }>({
@@ -91,7 +91,7 @@ test('the owner binds an account, past two refusals, and sets a template', async
   account.trouble = 40164;
   await button(page, 'Check and save').click();
   await expect(page.getByText('Add 203.0.113.7 to the IP allow-list')).toBeVisible();
-  await screenshot(page, 'wechat-credentials');
+  await inspect(page, 'credentials');
   account.trouble = null;
   await save(page, 'Check and save');
   await expect(page.getByText(`/api/public/shops/${shop.id}/wechat`)).toBeVisible();
@@ -102,12 +102,13 @@ test('the owner binds an account, past two refusals, and sets a template', async
   await fill(page, 'Due date', '日期');
   await button(page, 'Save').click();
   await expect(page.getByText('Only letters and digits')).toBeVisible();
-  await screenshot(page, 'wechat-template');
+  await inspect(page, 'template');
   await fill(page, 'Due date', 'time3');
   await save(page);
   await button(page, /Domain file/).click();
   await fill(page, 'File name', 'MP_verify_Ab12.txt');
   await fill(page, 'File contents', 'Ab12');
+  await inspect(page, 'domain-file');
   await save(page);
   await inspect(page, 'connection');
   expect((await shop.call('GET', '/official-account')).templates).toEqual({
@@ -116,6 +117,7 @@ test('the owner binds an account, past two refusals, and sets a template', async
   expect(await (await page.request.get('/MP_verify_Ab12.txt')).text()).toBe('Ab12');
 
   await button(page, 'Unbind the account').click();
+  await inspect(page, 'unbind');
   await save(page, 'Unbind');
   await expect(page.getByText('No official account yet').last()).toBeVisible();
 });
@@ -129,12 +131,14 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await openAs(page, (await shop.hire(['settings'])).token, '/official-account');
   await button(page, /Welcome text/).click();
   await fill(page, 'Text', '欢迎光临');
+  await inspect(page, 'welcome');
   await save(page);
   expect((await account.follow('follower')).reply).toBe('欢迎光临');
   await expect(button(page, /Connection/)).toBeHidden();
 
   await button(page, /Due reminders/).click();
   await fill(page, 'Days ahead', '45');
+  await inspect(page, 'lead-days');
   await save(page);
   await expect(page.getByText('45 and 7 days before')).toBeVisible();
 
@@ -183,7 +187,7 @@ test('a member links by QR code, and the log shows what became of their notices'
   await button(page, /WeChat notices/).click();
   await scanShownCode(page, account, 'member-code');
   await expect(button(page, /WeChat notices/)).toContainText('Linked');
-  await screenshot(page, 'wechat-member');
+  await inspect(page, 'member-linked');
 
   await redeem();
   await expect.poll(() => account.notices).toHaveLength(1);
@@ -202,6 +206,7 @@ test('a member links by QR code, and the log shows what became of their notices'
   await inspect(page, 'overview');
   await page.goto(`/customers/${customerId}`);
   await button(page, /WeChat notices/).click();
+  await inspect(page, 'unlink');
   await save(page, 'Remove link');
   await expect(button(page, /WeChat notices/)).toContainText('Show a QR code');
 });
@@ -209,29 +214,43 @@ test('a member links by QR code, and the log shows what became of their notices'
 test.describe('in Chinese', () => {
   test.use(inChinese);
 
+  async function inspectSheets(page: Page, rows: Record<string, RegExp>) {
+    for (const [name, row] of Object.entries(rows)) {
+      await button(page, row).click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await inspect(page, `${name}-zh`);
+      await save(page, '关闭');
+    }
+  }
+
   test('the owner links their own WeChat', async ({ page, wechat, shop }) => {
     const account = await bindAccount(wechat, shop);
     await shop.call('PUT', '/official-account', { appId: account.appId, templates: {} });
     await openAs(page, shop.token, '/official-account');
     await expect(page.getByText('设置模板后才会发送')).toBeVisible();
     await inspect(page, 'overview-zh');
+    await inspectSheets(page, { welcome: /^欢迎语/, banner: /^横幅/, 'lead-days': /^到期提醒/ });
     await button(page, /我的微信/).click();
     await scanShownCode(page, account, 'owner-code-zh');
     await expect(button(page, /我的微信/)).toContainText('已绑定');
     await button(page, /接入设置/).click();
     await expect(page.getByText('消息模板')).toBeVisible();
-    await screenshot(page, 'wechat-connection-zh');
-    await button(page, /^开发者信息/).click();
-    await screenshot(page, 'wechat-credentials-zh');
+    await inspect(page, 'connection-zh');
+    await inspectSheets(page, {
+      credentials: /^开发者信息/,
+      'domain-file': /^域名/,
+      template: /^消费通知/,
+      unbind: /^解绑/,
+    });
   });
 
   test('the ready button for buying a card is published', async ({ page, wechat, shop }) => {
     const account = await bindAccount(wechat, shop);
     await openAs(page, shop.token, '/official-account/menu');
     await button(page, '添加“自助购卡”').click();
-    await screenshot(page, 'wechat-menu-zh');
+    await inspect(page, 'menu-zh');
     await button(page, /^自助购卡/).click();
-    await screenshot(page, 'wechat-menu-button-zh');
+    await inspect(page, 'menu-button-zh');
     await save(page, '完成');
     await button(page, '发布').click();
     await expect.poll(() => account.menu).toMatchObject([{ type: 'view', name: '自助购卡' }]);

@@ -3,7 +3,7 @@ import sharp from 'sharp';
 import { startStandInWeChat, type StandInWeChat } from '../server/src/demo/wechat';
 import { newOpenId } from '../server/src/demo/wechat/account';
 import { newStorefront } from '../server/test/storefront';
-import { expect, inChinese, inspect, openAs, screenshot, test } from './support';
+import { expect, inChinese, inspect, openAs, test } from './support';
 import { bar, heading } from './support/counter';
 
 let wechat: StandInWeChat;
@@ -67,7 +67,7 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
   for (const phone of phones) {
     await openAs(phone, shop.token);
     await shown(phone, '1 order is waiting for payment');
-    await screenshot(phone, 'orders-home');
+    await inspect(phone, 'orders-home');
     await button(phone, 'View orders').click();
     await expect(button(phone, /粤B12345/)).toBeVisible();
     await inspect(phone, 'orders');
@@ -124,10 +124,14 @@ test('staff see a changed price, whose record it is, and a product that is gone'
   await page.goto('/shop');
   await button(page, /^Orders/).click();
   await button(page, /No longer on sale/).click();
-  await button(page, 'Cancel order').click();
+  await shown(page, 'put the product back on sale');
   await expect(bar(page, 'Confirm payment')).toHaveCount(0);
+  await inspect(page, 'order-gone');
+  await button(page, 'Cancel order').click();
+  await inspect(page, 'order-cancelling');
   await button(page, 'Yes, cancel the order').click();
   await shown(page, /Cancelled by Washer/);
+  await inspect(page, 'order-cancelled');
   expect((await gone.visitor.open()).html).toContain('Cancelled');
 });
 
@@ -144,6 +148,8 @@ test('a broadcast is scheduled on shop time and cancelled, and another is sent',
   }
   await openAs(page, (await shop.hire(['settings'])).token, '/official-account');
   await button(page, /^Broadcasts/).click();
+  await shown(page, 'No broadcasts yet');
+  await inspect(page, 'no-broadcasts');
   await button(page, 'New broadcast').click();
   await page.getByRole('checkbox', { name: 'Fleet' }).click();
   await shown(page, 'WeChat needs at least two recipients');
@@ -169,6 +175,7 @@ test('a broadcast is scheduled on shop time and cancelled, and another is sent',
   await expect(page.getByText('Delivered to 2 of 2')).toBeVisible({ timeout: 30_000 });
   await inspect(page, 'broadcasts');
   await button(page, 'Cancel broadcast').click();
+  await inspect(page, 'broadcast-cancelling');
   await button(page, 'Yes, do not send it').click();
   await expect(fleet).toContainText('Cancelled');
   expect(shop.account.massSends).toMatchObject([{ content: 'Half price this weekend' }]);
@@ -202,6 +209,7 @@ test.describe('in Chinese', () => {
     await inspect(page, 'zh-orders');
     await page.getByRole('radio', { name: '已取消' }).click();
     await shown(page, /客户于.*自行取消/);
+    await inspect(page, 'zh-orders-cancelled');
     await page.getByRole('radio', { name: '待付款' }).click();
     await button(page, /价格已变动/).click();
     await shown(page, '开卡给');

@@ -29,6 +29,9 @@ it("reproduces WeChat's published vectors", () => {
   const encrypted =
     'jn1L23DB+6ELqJ+6bruv21Y6MD7KeIfP82D6gU39rmkgczbWwt5+3bnyg5K55bgVtVzd832WzZGMhkP72vVOfg==';
   expect(encrypt(keys, '我是中文abcd123', Buffer.from('aaaabbbbccccdddd'))).toBe(encrypted);
+  expect(sign('pamtest', '1409304348', 'xxxxxx', encrypted)).toBe(
+    '82c962d39941aa48552f90ef55aa323dc620cc10',
+  );
   expect(decrypt(keys, encrypted)).toBe('我是中文abcd123');
   expect(decrypt({ ...keys, appId: 'wxother' }, encrypted)).toBeNull();
 });
