@@ -95,6 +95,7 @@ test('the owner binds an account, past two refusals, and sets a template', async
   account.trouble = null;
   await save(page, 'Check and save');
   await expect(page.getByText(`/api/public/shops/${shop.id}/wechat`)).toBeVisible();
+  await expect(page.getByText('WeChat cannot call this address')).toBeVisible();
 
   await button(page, /^Due reminder/).click();
   await fill(page, 'Template ID', 'template-1');
@@ -153,7 +154,7 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await button(page, 'Close').click();
 
   await button(page, /^Menu/).click();
-  await button(page, 'Add “Buy a card”').click();
+  await button(page, 'Add “Buy card”').click();
   await button(page, 'Add a button').click();
   await page.getByRole('radio', { name: 'Sub-menu' }).click();
   await fill(page, 'Name', '六个汉字太长');
@@ -171,7 +172,7 @@ test('a manager sets the pages and the lead days, and sees no credentials', asyn
   await button(page, /^Publish/).click();
   await expect(page.getByText('The menu is published')).toBeVisible();
   expect(account.menu).toMatchObject([
-    { name: 'Buy a card', url: expect.stringMatching(/\/buy$/) },
+    { name: 'Buy card', url: expect.stringMatching(/\/buy$/) },
     { name: '更多', sub_button: [{ name: '门店位置', url: 'https://example.com/map' }] },
   ]);
 });

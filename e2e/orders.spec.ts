@@ -80,7 +80,7 @@ test('a customer orders, two phones confirm at once, and the one card sends a no
       await route.continue();
     });
   }
-  await Promise.all(phones.map((phone) => bar(phone, 'Confirm payment').click()));
+  await Promise.all(phones.map((phone) => bar(phone, 'Confirm').click()));
   for (const phone of phones) await shown(phone, /^Card issued$|already been confirmed/);
   if (phones[1]!.url().includes('/done')) phones.reverse();
   const [winner, loser] = phones as [Page, Page];
@@ -111,12 +111,14 @@ test('staff see a changed price, whose record it is, and a product that is gone'
   const product = `/card-products/${shop.onSale.id}`;
   await openAs(page, (await shop.hire(['issue'])).token, repriced.route);
   await shown(page, '139****9000');
-  await shown(page, 'The order’s phone is not on this record');
+  await inspect(page, 'order-unrecognised');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await expect(page.getByText('Check who is paying')).toBeInViewport({ ratio: 1 });
   await shop.call('PATCH', product, { priceFen: 60_000 });
-  await bar(page, 'Confirm payment').click();
+  await bar(page, 'Confirm').click();
   await shown(page, 'Ordered at ¥500.00, and now ¥600.00');
   await inspect(page, 'order-repriced');
-  await bar(page, 'Confirm payment').click();
+  await bar(page, 'Confirm').click();
   await expect(heading(page, 'Card issued')).toBeVisible();
   expect((await shop.call('GET', '/home')).revenueFen).toBe(60_000);
 
@@ -125,11 +127,11 @@ test('staff see a changed price, whose record it is, and a product that is gone'
   await button(page, /^Orders/).click();
   await button(page, /No longer on sale/).click();
   await shown(page, 'put the product back on sale');
-  await expect(bar(page, 'Confirm payment')).toHaveCount(0);
+  await expect(bar(page, 'Confirm')).toHaveCount(0);
   await inspect(page, 'order-gone');
   await button(page, 'Cancel order').click();
   await inspect(page, 'order-cancelling');
-  await button(page, 'Yes, cancel the order').click();
+  await button(page, 'Yes, close the order').click();
   await shown(page, /Cancelled by Washer/);
   await inspect(page, 'order-cancelled');
   expect((await gone.visitor.open()).html).toContain('Cancelled');

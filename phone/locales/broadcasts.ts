@@ -3,7 +3,7 @@ export const en = {
   add: 'New broadcast',
   none: 'No broadcasts yet',
   noneDetail: 'Send a message to the members of a group who have linked their WeChat.',
-  notBoundDetail: 'The owner binds it on the Official account screen.',
+  notBoundDetail: 'The owner binds it on the Official Account screen.',
   groups: 'To',
   noGroups: 'There are no groups yet. Make one under Customers, and add members to it.',
   reach: 'Linked to WeChat: {{recipients}} of {{members}}',
@@ -31,7 +31,7 @@ export const en = {
   delivered: 'Delivered to {{delivered}} of {{recipients}}',
   mayHaveGone: 'It may have gone out. Check in WeChat’s console before sending it again.',
   cancel: 'Cancel broadcast',
-  cancelTitle: 'Cancel this broadcast?',
+  cancelTitle: 'Stop this broadcast?',
   cancelYes: 'Yes, do not send it',
 };
 
@@ -68,6 +68,6 @@ export const zh: typeof en = {
   delivered: '共 {{recipients}} 人，已送达 {{delivered}} 人',
   mayHaveGone: '消息可能已经发出。重发前请先到微信公众平台核实。',
   cancel: '取消群发',
-  cancelTitle: '取消这条群发？',
+  cancelTitle: '不再发送这条群发？',
   cancelYes: '确认不再发送',
 };

@@ -25,17 +25,17 @@ export const en = {
   noPhone: 'No phone on record',
   newCustomer: 'A new customer',
   newCustomerDetail: 'With this plate and phone, linked to the WeChat that ordered',
-  unrecognised: 'The order’s phone is not on this record',
+  unrecognised: 'The plate’s record does not have this phone',
   unrecognisedDetail: 'Check who is paying. If the car was sold, move it to its new owner first.',
-  confirm: 'Confirm payment',
+  confirm: 'Confirm',
   forestalled: {
     confirmed: 'This phone recorded nothing. Check that the customer has not paid twice.',
     cancelled: 'This phone recorded nothing. If they have paid, issue the card at the counter.',
   },
   cancel: 'Cancel order',
-  cancelTitle: 'Cancel this order?',
+  cancelTitle: 'Close this order unpaid?',
   cancelDetail: 'No card is issued. The customer sees it as cancelled, and can order again.',
-  cancelYes: 'Yes, cancel the order',
+  cancelYes: 'Yes, close the order',
 };
 
 export const zh: typeof en = {
@@ -64,7 +64,7 @@ export const zh: typeof en = {
   noPhone: '未留手机号',
   newCustomer: '新客户',
   newCustomerDetail: '按此车牌和手机号建档，并绑定下单的微信',
-  unrecognised: '订单手机号与该客户资料不符',
+  unrecognised: '订单手机号与此车牌的客户资料不符',
   unrecognisedDetail: '请核实付款人。如车辆已过户，请先把车辆转给新车主。',
   confirm: '确认收款',
   forestalled: {
@@ -72,7 +72,7 @@ export const zh: typeof en = {
     cancelled: '本机未产生任何记录。如客户已付款，请直接为其办卡。',
   },
   cancel: '取消订单',
-  cancelTitle: '取消此订单？',
+  cancelTitle: '关闭此订单？',
   cancelDetail: '不会开卡。客户将看到订单已取消，可以重新下单。',
-  cancelYes: '确认取消订单',
+  cancelYes: '确认关闭订单',
 };

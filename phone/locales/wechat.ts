@@ -3,7 +3,7 @@ export const en = {
   bound: 'Bound',
   notSet: 'Not set',
   linkedMembers: 'Linked members',
-  howToLink: 'Link a member with the QR code on their screen.',
+  howToLink: 'To link a member, open their record and show them its QR code.',
   pages: 'Pages',
   messages: 'Messages',
   broadcasts: 'Broadcasts',
@@ -34,6 +34,9 @@ export const en = {
     how: 'Enter it as the URL in the account’s server settings, with the same Token and key. Choose safe mode and XML.',
     copy: 'Copy address',
     copied: 'Address copied',
+    unusable: 'WeChat cannot call this address',
+    unusableDetail:
+      'Ask whoever runs the server to set PUBLIC_URL to a public address on port 80 or 443.',
   },
   verify: {
     title: 'Domain file',
@@ -84,8 +87,8 @@ export const en = {
     limits: 'Up to {{buttons}} buttons, from left to right. A sub-menu holds {{subButtons}}.',
     add: 'Add a button',
     addTo: 'Add to {{name}}',
-    addBuy: 'Add “Buy a card”',
-    buyName: 'Buy a card',
+    addBuy: 'Add “Buy card”',
+    buyName: 'Buy card',
     edit: 'Edit button',
     name: 'Name',
     nameHint: 'WeChat shows 4 Chinese characters or 8 letters.',
@@ -172,6 +175,8 @@ export const zh: typeof en = {
     how: '填入公众号后台服务器配置的 URL，令牌和密钥须与这里一致，并选择安全模式和 XML。',
     copy: '复制地址',
     copied: '地址已复制',
+    unusable: '微信无法访问此地址',
+    unusableDetail: '请服务器管理员把 PUBLIC_URL 设为使用 80 或 443 端口的公网地址。',
   },
   verify: {
     title: '域名验证文件',

@@ -28,15 +28,17 @@ export function BroadcastCard({ broadcast, onCancel }: Props) {
   const groups = broadcast.groupNames.join(' · ');
   return (
     <Card role="article" aria-label={groups}>
-      <Inline>
-        <Column grow gap="xs">
-          <Text variant="strong">{groups}</Text>
-          <Text tone="muted">
-            {moment(broadcast.sendAt)} · {broadcast.staffName}
-          </Text>
-        </Column>
-        <Chip tone={tones[status]} label={t(`broadcasts.statuses.${status}`)} />
-      </Inline>
+      <Column gap="xs">
+        <Inline>
+          <Column grow>
+            <Text variant="strong">{groups}</Text>
+          </Column>
+          <Chip tone={tones[status]} label={t(`broadcasts.statuses.${status}`)} />
+        </Inline>
+        <Text tone="muted">
+          {moment(broadcast.sendAt)} · {broadcast.staffName}
+        </Text>
+      </Column>
       <Text>{broadcast.content}</Text>
       {status === 'sent' && (
         <Text variant="label" tone={delivered === null ? 'muted' : 'positive'}>

@@ -7,6 +7,7 @@ import { toast } from 'sonner-native';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
+import { Notice } from '@/components/Notice';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
@@ -46,6 +47,12 @@ export function Connection({ account }: { account: OfficialAccount }) {
   const kind = noticeKinds.find((each) => each === open);
   return (
     <>
+      {new URL(account.callbackUrl).port !== '' && (
+        <Notice
+          title={t('wechat.callback.unusable')}
+          detail={t('wechat.callback.unusableDetail')}
+        />
+      )}
       <CallbackCard url={account.callbackUrl} />
       <RowGroup>
         <Row

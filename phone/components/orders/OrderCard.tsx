@@ -31,17 +31,19 @@ export function OrderCard({ order, onPress }: { order: Order; onPress?: () => vo
         </Column>
         <Chip tone={tones[status]} label={t(`orders.statuses.${status}`)} />
       </Inline>
-      <Inline>
-        <Column grow gap="xs">
-          <Text variant="strong">{order.productName}</Text>
-          <Text tone="muted">
-            {order.phone} · {moment(order.createdAt)}
-          </Text>
-        </Column>
-        {status === 'pending' && product && (
-          <Text variant="header">{formatYuan(product.priceFen)}</Text>
-        )}
-      </Inline>
+      <Column gap="xs">
+        <Inline>
+          <Column grow>
+            <Text variant="strong">{order.productName}</Text>
+          </Column>
+          {status === 'pending' && product && (
+            <Text variant="header">{formatYuan(product.priceFen)}</Text>
+          )}
+        </Inline>
+        <Text tone="muted">
+          {order.phone} · {moment(order.createdAt)}
+        </Text>
+      </Column>
       {change && <Chip tone="danger" icon="alert-circle" label={t(`orders.${change}`)} />}
       {!!closedAt && (
         <Text tone="muted">{t(`orders.${closing}`, { name, when: moment(closedAt) })}</Text>

@@ -77,6 +77,10 @@ export function OrderStep({ latest, ...heading }: Heading & { latest: Order }) {
           detail={t(`orders.${change}Detail`, amounts)}
         />
       )}
+      {/* Anyone can type any plate. Up here, a small phone shows the warning without scrolling. */}
+      {product && member && !member.recognised && (
+        <Notice title={t('orders.unrecognised')} detail={t('orders.unrecognisedDetail')} />
+      )}
       <OrderCard order={order} />
       {product && <Recipient order={order} />}
       <Button variant="outline" label={t('orders.cancel')} onPress={() => setCancelling(true)} />

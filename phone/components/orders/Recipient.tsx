@@ -1,11 +1,10 @@
 import type { Order } from '@carwash/core/api/orders';
 import { useTranslation } from 'react-i18next';
 import { PlateWarning } from '@/components/members/PlateWarning';
-import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
 import { Section } from '@/components/Section';
 
-/** Whose record the card will go to. Anyone can type any plate, so a stranger's order says so. */
+/** Whose record the card will go to. */
 export function Recipient({ order: { member, plate } }: { order: Order }) {
   const { t } = useTranslation();
   return (
@@ -26,9 +25,6 @@ export function Recipient({ order: { member, plate } }: { order: Order }) {
         />
       )}
       {!member && <PlateWarning typed={plate} />}
-      {member && !member.recognised && (
-        <Notice title={t('orders.unrecognised')} detail={t('orders.unrecognisedDetail')} />
-      )}
     </Section>
   );
 }

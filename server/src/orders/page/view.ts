@@ -135,10 +135,10 @@ const ownOrder = ({ words, url }: Storefront, order: OrderRow, proof: string | n
       <span class="chip ${order.status}">${words.statuses[order.status]}</span>
     </div>
     <div class="line">
-      <span class="grow">${order.plate} · ${order.phone}</span>
+      <span class="grow">${order.plate}</span>
       ${order.status === 'pending' && html`<b>${formatYuan(order.priceFen)}</b>`}
     </div>
-    <p class="muted">${dayAndClock(order.createdAt)}</p>
+    <p class="muted">${order.phone} · ${dayAndClock(order.createdAt)}</p>
     ${
       order.status === 'pending' &&
       proof &&
