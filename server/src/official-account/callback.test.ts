@@ -109,6 +109,15 @@ describe('a link code', () => {
     expect((await call('GET', '/activity')).items[0].action).toBe('member_unlinked');
   });
 
+  it('is kept when WeChat answers the request for another without one', async () => {
+    const { account, code, linkedTo, send, customerId } = await shopWithCode();
+    account.trouble = 0;
+    const { body } = await send('POST', `/customers/${customerId}/link-code`);
+    expect(body.code).toBe('oa_no_answer');
+    await account.scan('a', code);
+    expect(await linkedTo()).toBe('a');
+  });
+
   it("is dead once replaced or ten minutes old, and through another shop's account", async () => {
     const [{ account, code, newCode, linkedTo }, rival] = [
       await shopWithCode(),

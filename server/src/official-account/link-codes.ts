@@ -18,6 +18,7 @@ import { hashToken } from '../tokens';
 import { requireAccount } from './account';
 import { callWeChat } from './client';
 import { LINK_SCENE_PREFIX } from './followers';
+import { WeChatError } from './wechat-error';
 
 /** A new code replaces the one before it. */
 async function makeLinkCode(
@@ -28,11 +29,12 @@ async function makeLinkCode(
   const account = await requireAccount(context, shopId);
   const scene = LINK_SCENE_PREFIX + randomBytes(16).toString('hex');
   const expiresAt = new Date(now().getTime() + LINK_CODE_MINUTES * MINUTE_MS).toISOString();
-  const { url } = await callWeChat<{ url: string }>(context, account, 'qrcode/create', {
+  const { url } = await callWeChat<{ url?: string }>(context, account, 'qrcode/create', {
     action_name: 'QR_STR_SCENE',
     action_info: { scene: { scene_str: scene } },
     expire_seconds: LINK_CODE_MINUTES * 60,
   });
+  if (!url) throw new WeChatError('oa_no_answer');
   const code = { codeHash: hashToken(scene), expiresAt };
   await context.db
     .insertInto('oaLinkCodes')
