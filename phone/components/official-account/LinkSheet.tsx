@@ -42,14 +42,16 @@ export function LinkSheet({ whose, code, linked, onClose }: Props) {
     <Sheet title={t(`wechat.link.${whose}.title`)} onClose={onClose}>
       <Loaded query={code} skeleton={[CODE_SIZE + 2 * space.xl]}>
         {({ url }) => (
-          <View accessible role="img" aria-label={t('wechat.link.code')} style={styles.code}>
-            <QRCode value={url} size={CODE_SIZE} />
-          </View>
+          <>
+            <View accessible role="img" aria-label={t('wechat.link.code')} style={styles.code}>
+              <QRCode value={url} size={CODE_SIZE} />
+            </View>
+            <Text center tone="muted">
+              {t(`wechat.link.${whose}.how`)}
+            </Text>
+          </>
         )}
       </Loaded>
-      <Text center tone="muted">
-        {t(`wechat.link.${whose}.how`)}
-      </Text>
     </Sheet>
   );
 }

@@ -37,9 +37,15 @@ function ButtonRow({ button, onPress }: { button: MenuButton; onPress: () => voi
     <Row
       icon={icons[button.kind]}
       title={button.name}
-      subtitle={button.kind === 'link' ? button.url : kind}
+      subtitle={button.kind === 'link' ? null : kind}
       onPress={onPress}
-    />
+    >
+      {button.kind === 'link' && (
+        <Text tone="muted" numberOfLines={1}>
+          {button.url}
+        </Text>
+      )}
+    </Row>
   );
 }
 

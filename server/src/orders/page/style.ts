@@ -20,7 +20,8 @@ small, .muted { display: block; color: #666; font-size: 14px; font-weight: 400; 
 .option input { position: absolute; z-index: 1; top: 50%; left: 18px; width: 22px; height: 22px;
   margin-top: -11px; accent-color: #166534; }
 .option .line { min-height: 64px; padding: 10px 16px 10px 50px; border: 2px solid #f0f0f0;
-  border-radius: 16px; background: #fff; }
+  border-radius: 16px; background: #fff; flex-wrap: wrap; }
+.option small { width: 100%; margin-left: 0; }
 .option input:checked + .line { border-color: #84c95c; }
 .field label { display: block; margin-bottom: 6px; font-size: 14px; font-weight: 600; }
 .field input { width: 100%; height: 56px; padding: 0 16px; border: 1.5px solid #8a8a93;

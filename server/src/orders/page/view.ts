@@ -82,8 +82,9 @@ const option = (words: Words, product: OnSale, chosen: boolean) =>
   html`<label class="option">
     <input type="radio" name="productId" value="${product.id}" ${chosen && html`checked`} />
     <span class="line">
-      <b class="grow">${product.name} <small>${termsOf(words, product)}</small></b>
+      <b class="grow">${product.name}</b>
       <b>${formatYuan(product.priceFen)}</b>
+      <small>${termsOf(words, product)}</small>
     </span>
   </label>`;
 
