@@ -144,11 +144,14 @@ test('acceptance 6: a count card refunds its unused share, with a reason', async
   await page.getByRole('textbox', { name: 'Reason' }).fill('Moving away');
   await expectAccessible(page);
   await screenshot(page, 'refund');
+  await page.setViewportSize({ width: 360, height: 560 });
+  await expect(page.getByRole('radio', { name: 'QR' })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('radio', { name: 'QR' }).click();
   await bar(page, 'Refund').click();
   await expect(heading(page, 'Card refunded')).toBeVisible();
   expect(await counter.card(cardId)).toMatchObject({ status: 'refunded' });
   expect(await counter.recorded('refund')).toMatchObject([
-    { amountFen: 12_000, note: 'Moving away' },
+    { amountFen: 12_000, note: 'Moving away', payment: { method: 'qr' } },
   ]);
 });
 

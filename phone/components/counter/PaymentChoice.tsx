@@ -2,7 +2,6 @@ import { payment, paymentMethods, type PaymentMethod } from '@carwash/core/api/l
 import { check } from '@carwash/core/problems';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/Layout';
 import { Segments } from '@/components/Segments';
 import { TextBox } from '@/components/TextBox';
 import { problemWording } from '@/services/failures';
@@ -19,23 +18,27 @@ export function usePayment() {
 export type Payment = ReturnType<typeof usePayment>;
 
 interface Props {
-  label: string;
   payment: Payment;
 }
 
-export function MethodChoice({ label, payment: { value, setMethod } }: Props) {
+export function MethodChoice({ payment: { value, setMethod } }: Props) {
   const { t } = useTranslation();
   const options = paymentMethods.map((method) => ({
     value: method,
     label: t(`counter.${method}`),
   }));
-  return <Segments label={label} options={options} value={value.method} onChange={setMethod} />;
+  return (
+    <Segments
+      label={t('counter.payment')}
+      options={options}
+      value={value.method}
+      onChange={setMethod}
+    />
+  );
 }
 
 /** Only a QR payment has a reference. */
-export function ReferenceBox({
-  payment: { value, problem, setReference },
-}: Pick<Props, 'payment'>) {
+export function ReferenceBox({ payment: { value, problem, setReference } }: Props) {
   const { t } = useTranslation();
   if (value.reference === null) return null;
   return (
@@ -47,14 +50,5 @@ export function ReferenceBox({
       onChangeText={setReference}
       error={problem && problemWording(problem)}
     />
-  );
-}
-
-export function PaymentChoice(props: Props) {
-  return (
-    <Column>
-      <MethodChoice {...props} />
-      <ReferenceBox payment={props.payment} />
-    </Column>
   );
 }

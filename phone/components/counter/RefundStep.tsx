@@ -5,14 +5,13 @@ import { Card } from '@/components/Card';
 import { Empty } from '@/components/Empty';
 import { Field } from '@/components/Field';
 import { Column } from '@/components/Layout';
-import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 import { ValueRow } from '@/components/ValueRow';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useHeld } from '@/hooks/useHeld';
 import { useMoneyCall } from '@/hooks/useMoneyCall';
 import { useRefundCardMutation } from '@/store/api/ledger';
-import { PaymentChoice, usePayment } from './PaymentChoice';
+import { usePayment } from './PaymentChoice';
 import { showDone, Step, type Heading } from './Step';
 
 function Workings({ card }: { card: MemberCard }) {
@@ -75,12 +74,9 @@ export function RefundStep({ data, ...heading }: Heading & { data: MemberCard })
   };
   const outlook = <Text tone="muted">{t('counter.refundIsFinal')}</Text>;
   return (
-    <Step {...heading} call={call} bar={bar} outlook={outlook} dirty={form.dirty}>
+    <Step {...heading} call={call} bar={bar} outlook={outlook} payment={payment} dirty={form.dirty}>
       <Workings card={card} />
       <Field form={form} name="reason" label={t('counter.reason')} readOnly={call.locked} />
-      <Section title={t('counter.paidBack')}>
-        <PaymentChoice label={t('counter.paidBack')} payment={payment} />
-      </Section>
     </Step>
   );
 }

@@ -66,7 +66,6 @@ interface StepProps extends Heading {
 
 /** The confirm step of a money call. */
 export function Step({ call, bar, outlook, payment, children, ...screen }: StepProps) {
-  const { t } = useTranslation();
   const lock = { pointerEvents: call.locked ? 'none' : 'auto' } as const;
   // A refusal disables the bar once fresh data shows its cause, and the outlook then explains it.
   const footer = bar && (
@@ -74,7 +73,7 @@ export function Step({ call, bar, outlook, payment, children, ...screen }: StepP
       {outlook}
       {payment && (
         <Column style={lock}>
-          <MethodChoice label={t('counter.payment')} payment={payment} />
+          <MethodChoice payment={payment} />
         </Column>
       )}
       {!(bar.disabled && call.failure) && <MoneyStatus call={call} />}
