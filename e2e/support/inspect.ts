@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible, screenshot } from './page';
 
-/** Text that runs off a small phone's side, a figure split over lines, or a key with no wording. */
+/** Text that runs off a small phone's side, a figure or word split over lines, or a key with no wording. */
 function faultyText() {
   const faults: string[] = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -10,14 +10,15 @@ function faultyText() {
     const parent = node.parentElement!;
     if (!parent.checkVisibility() || parent.closest('[role=img], [aria-hidden=true]')) continue;
     const { left, right } = parent.getBoundingClientRect();
-    const splitsAmount = [...node.data.matchAll(/-?¥[\d,.]+\d/g)].some(({ 0: amount, index }) => {
+    const wholes = node.data.matchAll(/-?¥[\d,.]+\d|(?<!\S)[a-z]+(?!\S)/gi);
+    const isSplit = [...wholes].some(({ 0: whole, index }) => {
       const range = new Range();
       range.setStart(node, index);
-      range.setEnd(node, index + amount.length);
+      range.setEnd(node, index + whole.length);
       return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
     });
     const unworded = /^[a-z]+(\.[a-z_]+)+$|{{/i.test(node.data);
-    if (left < 0 || right > innerWidth || splitsAmount || unworded) faults.push(node.data);
+    if (left < 0 || right > innerWidth || isSplit || unworded) faults.push(node.data);
   }
   return faults;
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/theme';
 import { useSurface } from '@/theme/surface';
 import { Icon } from './Icon';
-import { Column } from './Layout';
+import { Column, Inline } from './Layout';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
@@ -49,16 +49,18 @@ export function OptionRow(props: Props) {
         color={selected ? surface.positive : colors.control}
       />
       <View style={styles.words}>
-        <Text variant="strong" tone={tone}>
-          {title}
-        </Text>
+        <Inline gap="sm" style={styles.head}>
+          <Text variant="strong" tone={tone} style={styles.title}>
+            {title}
+          </Text>
+          {!!value && (
+            <Text variant="strong" tone={tone}>
+              {value}
+            </Text>
+          )}
+        </Inline>
         {!!subtitle && <Text tone="muted">{subtitle}</Text>}
       </View>
-      {!!value && (
-        <Text variant="strong" tone={tone}>
-          {value}
-        </Text>
-      )}
       {right}
     </Tap>
   );
@@ -84,4 +86,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
   },
   words: { flex: 1, gap: 2 },
+  head: { alignItems: 'flex-start' },
+  title: { flex: 1 },
 });

@@ -16,11 +16,15 @@ export function ValueRow({ label, value, tone, total }: Props) {
       <Text
         variant={total ? 'strong' : 'body'}
         tone={total ? 'text' : 'muted'}
-        style={styles.label}
+        style={total ? styles.rest : styles.label}
       >
         {label}
       </Text>
-      <Text variant={total ? 'total' : 'label'} tone={tone} style={styles.value}>
+      <Text
+        variant={total ? 'total' : 'label'}
+        tone={tone}
+        style={[styles.value, !total && styles.rest]}
+      >
         {value}
       </Text>
     </Inline>
@@ -29,5 +33,6 @@ export function ValueRow({ label, value, tone, total }: Props) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '55%' },
-  value: { flex: 1, textAlign: 'right' },
+  value: { textAlign: 'right' },
+  rest: { flex: 1 },
 });

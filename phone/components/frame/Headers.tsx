@@ -21,7 +21,7 @@ export function TabHeader({ title, eyebrow, action }: Props & { eyebrow?: string
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={1}>
+        <Text role="heading" variant={eyebrow ? 'total' : 'title'} numberOfLines={1}>
           {title}
         </Text>
       </View>
