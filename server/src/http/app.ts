@@ -89,7 +89,9 @@ export async function createApp(
     if (url.startsWith('/api/') && !config?.access) throw new Error(`${url} declares no access`);
   });
   app.addHook('onSend', (request, reply, _payload, done) => {
-    if (request.routeOptions.config.access) reply.header('cache-control', 'no-store');
+    if (request.routeOptions.config.access && !reply.hasHeader('cache-control')) {
+      reply.header('cache-control', 'no-store');
+    }
     // A kept-alive connection would hold up shutdown.
     if (!app.server.listening) reply.header('connection', 'close');
     done();

@@ -59,6 +59,8 @@ export function bannerRoutes(api: Api, context: Context): void {
       .select('jpeg')
       .where('shopId', '=', params.shopId)
       .executeTakeFirst();
-    await reply.type('image/jpeg').send(found(banner).jpeg);
+    const { jpeg } = found(banner);
+    // A new banner gets a new address.
+    await reply.type('image/jpeg').header('cache-control', 'max-age=86400').send(jpeg);
   });
 }

@@ -77,6 +77,8 @@ it('serves the banner small, upright and without its metadata, also from a backu
   );
   const bytesAt = async (url: string) => Buffer.from(await (await fetch(url)).arrayBuffer());
   const jpeg = await bytesAt(server.url + bannerPath);
+  const { headers } = await fetch(server.url + bannerPath);
+  expect(headers.get('cache-control')).toBe('max-age=86400');
   const served = await sharp(jpeg).metadata();
   expect(served).toMatchObject({ format: 'jpeg', width: 1080, height: 360 });
   expect(served.exif).toBeUndefined();
