@@ -34,7 +34,7 @@ const tasks: Record<string, () => unknown> = {
     run('@playwright/test:playwright', ['test', '--config', 'e2e'], { env });
   },
   async bench() {
-    await buildServer();
+    await build();
     run('tsx', ['bench/main.ts', ...args], { env: { CARWASH_BUNDLE: 'dist/server/carwash.mjs' } });
   },
 };

@@ -1,11 +1,11 @@
-import { newShop } from './shop';
+import { newShop, type TestShop } from './shop';
 
 export const cash = { method: 'cash' };
 let plates = 10_000;
 
 /** A shop with a ¥30 wash and one product of each kind. */
-export async function newCounter(url: string) {
-  const shop = await newShop(url);
+export async function newCounter(url: string, existing?: TestShop) {
+  const shop = existing ?? (await newShop(url));
   const service = await shop.call('POST', '/services', { name: 'Wash', priceFen: 3000 });
   const product = (terms: object) =>
     shop.call('POST', '/card-products', { name: 'Card', type: 'stored', ...terms });

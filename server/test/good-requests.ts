@@ -10,7 +10,7 @@ import { matrix, stockInFull } from './access-matrix';
 import { buyerAt } from './buyer';
 import { car } from './photos';
 import type { TestServer } from './server';
-import { newAccount, newShop, PASSWORD } from './shop';
+import { newAccount, newShop, PASSWORD, type TestShop } from './shop';
 import { newStorefront } from './storefront';
 
 export interface Request {
@@ -25,8 +25,12 @@ export interface Request {
 }
 
 /** For each route, a request that succeeds: the access matrix's, unless it takes more than that. */
-export async function goodRequests({ url, db, context }: TestServer, wechat: StandInWeChat) {
-  const shop = await newStorefront(wechat, url);
+export async function goodRequests(
+  { url, db, context }: Pick<TestServer, 'url' | 'db' | 'context'>,
+  wechat: StandInWeChat,
+  existing?: TestShop,
+) {
+  const shop = await newStorefront(wechat, url, existing);
   const { account } = shop;
   const washer = await shop.hire([]);
   const groupIds = [await shop.pair()];

@@ -40,6 +40,14 @@ export async function newAccount(url: string, name: string) {
 export async function newShop(url: string, name = 'Sample Car Wash') {
   const owner = await newAccount(url, 'Owner');
   const { id } = await owner.call('POST', '/shops', { name, city: 'Shenzhen' });
+  return shopAt(url, { ...owner, id });
+}
+
+export function shopAt(
+  url: string,
+  { id, email, token }: Record<'id' | 'email' | 'token', string>,
+) {
+  const owner = { email, token, call: caller(url, token), send: sender(url, token) };
 
   async function hire(permissions: string[], name = 'Washer') {
     const account = await newAccount(url, name);
@@ -48,7 +56,7 @@ export async function newShop(url: string, name = 'Sample Car Wash') {
     return { ...account, staffId: staff.id as string };
   }
 
-  return { ...owner, id: id as string, hire };
+  return { ...owner, id, hire };
 }
 
 export type TestShop = Awaited<ReturnType<typeof newShop>>;
