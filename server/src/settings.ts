@@ -1,9 +1,20 @@
+import { isIP } from 'node:net';
 import path from 'node:path';
 import { z } from 'zod';
 
 const httpUrl = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
 const baseUrl = httpUrl.transform((url) => url.replace(/\/+$/, ''));
 const notPort = 'must be a number from 0 to 65535';
+
+/** Fastify would take a count of hops, such as `1`, for the address 0.0.0.1. */
+const isProxy = (entry: string) =>
+  /^(loopback|linklocal|uniquelocal)$/.test(entry) || isIP(entry.replace(/\/.*/, '')) > 0;
+const proxies = z
+  .string()
+  .refine(
+    (list) => list.split(/\s*,\s*/).every(isProxy),
+    'must be "loopback", IP addresses or ranges, separated by commas',
+  );
 
 const variables = z
   .object({
@@ -15,7 +26,7 @@ const variables = z
       .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
       .optional(),
     SECRET_KEY: z.string().min(32, 'needs 32 characters or more').optional(),
-    TRUST_PROXY: z.string().default('loopback'),
+    TRUST_PROXY: proxies.default('loopback'),
     PUBLIC_URL: baseUrl.optional(),
     SMS_GATEWAY_URL: httpUrl.optional(),
     SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp(s) address' }).optional(),
@@ -29,14 +40,15 @@ const variables = z
     error: 'is required with DATABASE_URL, 32 characters or more',
   });
 
+type Environment = Record<string, string | undefined>;
 export type Settings = z.output<typeof variables>;
 
 /** Reads the environment. Outer spaces are dropped, and a blank variable counts as unset. */
-export function readSettings(environment: Record<string, string | undefined>): Settings {
+export function readSettings(environment: Environment, defaults: Environment = {}): Settings {
   const given = Object.entries(environment)
     .map(([name, value]) => [name, value?.trim()] as const)
     .filter(([, value]) => value);
-  const result = variables.safeParse(Object.fromEntries(given));
+  const result = variables.safeParse({ ...defaults, ...Object.fromEntries(given) });
   if (!result.success) {
     const faults = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
     throw new Error(faults.join('; '));

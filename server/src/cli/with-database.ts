@@ -2,12 +2,12 @@ import { openDatabase, type Database } from '../database/open';
 import type { Context } from '../context';
 import { createLog } from '../log';
 import { createContext } from '../server';
-import { readSettings, type Settings } from '../settings';
+import { readSettings } from '../settings';
 import type { WithContext } from '../subject';
 
 /** A command prints its result, so it logs only trouble unless LOG_LEVEL asks for more. */
 export function commandSetting(): Pick<Context, 'settings' | 'log'> {
-  const settings: Settings = readSettings({ LOG_LEVEL: 'warn', ...process.env });
+  const settings = readSettings(process.env, { LOG_LEVEL: 'warn' });
   return { settings, log: createLog(settings) };
 }
 
