@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import http from 'node:http';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -56,6 +56,9 @@ it('fails with one line that names the cause', async () => {
   await expectFailure('unknown command', env, 'audti');
   await expectFailure('PORT', { ...env, PORT: 'eighty' }, 'serve');
   await expectFailure('no folder', env, 'backup', path.join(env.DATA_DIR, 'missing', 'file'));
+  const link = scratchFile('link');
+  symlinkSync(scratchFile('elsewhere'), link);
+  await expectFailure('plain file', env, 'backup', link);
   const other = await forThisTest(createEmbeddedDatabase());
   await expectFailure('in use', { ...other, PORT: new URL(server.url).port }, 'serve');
 });
