@@ -2,12 +2,11 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, vi } from 'vitest';
+import { auditEverything } from '../src/cli/audit';
 import { readEntries, readHeader } from '../src/database/backup/read';
 import type { Db } from '../src/database/db';
-import { auditCards } from '../src/ledger/audit';
 import { startServer } from '../src/server';
 import { readSettings } from '../src/settings';
-import { auditSmsBalances } from '../src/sms/audit';
 import { cash } from './counter';
 import { projectRoot } from './database';
 import { caller, sender } from './shop';
@@ -78,9 +77,7 @@ export async function expectOpensWhole(env: Record<string, string>, format: Form
       expect(await sender(url, token)('POST', route, body, key)).toMatchObject(answer);
     }
     await expectTradeToGoOn(call);
-    expect([...(await auditCards(context.db)), ...(await auditSmsBalances(context.db))]).toEqual(
-      [],
-    );
+    expect(await auditEverything(context.db)).toEqual([]);
   } finally {
     await close();
   }

@@ -66,7 +66,7 @@ export const ODD_BODIES: (string | Uint8Array)[] = [
   `"${'x'.repeat(70_000)}"`,
 ];
 
-export type Place = string[];
+type Place = string[];
 
 /** Where a value can go: each property that the schema names, and each part of a good value. */
 export function placesIn(schema: any, good: any): Place[] {

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { forThisTest, restore } from '../../test/backups';
-import { createTestDatabase } from '../../test/database';
+import { forThisTest, query, restore } from '../../test/backups';
+import { createEmbeddedDatabase, createTestDatabase } from '../../test/database';
 import { expectOpensWhole, formats } from '../../test/formats';
 import { runCommand } from '../../test/process';
 import { readHeader } from './backup/read';
@@ -32,4 +32,13 @@ describe.each(formats)('format $number', (format) => {
     await restoreWithoutUpgrading(env, format.backup);
     await expectOpensWhole(env, format);
   });
+});
+
+// The backups above load into any engine, but a PGlite that lays out its files anew opens no old folder.
+it("keeps the embedded database's files in the released layout", async () => {
+  const layout = `select current_setting('server_version_num')::int / 10000 as major,
+    pg_control_version as control, catalog_version_no as catalogue from pg_control_system()`;
+  expect(await query(await forThisTest(createEmbeddedDatabase()), layout)).toEqual([
+    { major: 19, control: 1905, catalogue: 202610061 },
+  ]);
 });
