@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   name: 'Carwash',
   slug: 'carwash',
   scheme: 'carwash',
-  version: '1.0.0',
+  version: '1.1.0',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icon.png',
