@@ -23,3 +23,5 @@ async function answer(photo: Buffer): Promise<ReaderAnswer> {
 
 process.on('message', (photo: Buffer) => void answer(photo).then((done) => process.send?.(done)));
 process.on('disconnect', () => process.exit());
+// Ctrl-C and systemd signal this process too, while the server still has photos to answer.
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => undefined);

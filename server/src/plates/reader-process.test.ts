@@ -37,3 +37,11 @@ test('bounds the line, and one shop cannot fill it', async () => {
   expect(served).toEqual([MOST_WAITING / 2, MOST_WAITING / 2, 0]);
   expect(await outcome('c')).toBe('invalid');
 });
+
+test.each(['SIGINT', 'SIGTERM'])('outlasts a %s that is meant for the server', async (signal) => {
+  const reader = newReader();
+  await reader.read('shop', photo);
+  const reading = reader.read('shop', photo);
+  process.kill(vi.mocked(fork).mock.results[0].value.pid, signal);
+  expect((await reading)[0].plate).toBe('粤B12345');
+});

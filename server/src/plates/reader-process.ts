@@ -64,7 +64,7 @@ export function createReaderProcess() {
 
   async function stop() {
     await line;
-    child?.kill();
+    child?.kill('SIGKILL');
   }
 
   return { read, stop };
