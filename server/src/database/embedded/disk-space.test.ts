@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { pino } from 'pino';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 import { forThisTest } from '../../../test/backups';
 import { busyCounter } from '../../../test/busy-counter';
@@ -6,6 +7,7 @@ import { newCounter } from '../../../test/counter';
 import { createEmbeddedDatabase } from '../../../test/database';
 import { startServer } from '../../server';
 import { readSettings } from '../../settings';
+import { openEmbedded } from '.';
 
 const fillDisk = () => vi.spyOn(fs, 'statfsSync').mockReturnValue({ bavail: 9, bsize: 4096 });
 afterEach(() => void vi.restoreAllMocks().useRealTimers());
@@ -28,8 +30,10 @@ it('refuses charges on a full disk, still answers lookups, and carries on when t
   await counter.expectEachChargedOnce(url, env);
 });
 
-it('will not start on a full disk, and says why', async () => {
+it.each(['server', 'command', 'restore'])('tells a %s that the disk is full', async (role) => {
   const env = await forThisTest(createEmbeddedDatabase());
   fillDisk();
-  await expect(startServer(readSettings(env))).rejects.toThrow('is full: it needs 32 MB free');
+  await expect(openEmbedded(env.DATA_DIR, pino(), role)).rejects.toThrow(
+    'is full: it needs 32 MB free',
+  );
 });

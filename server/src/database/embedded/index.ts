@@ -29,6 +29,7 @@ export async function openEmbedded(dataDir: string, log: Logger, role: Role): Pr
   else if (!existsSync(clusterFolder(dataDir))) {
     throw new Error(`there is no database in ${dataDir}: check DATA_DIR, or run "carwash serve"`);
   }
+  if (role !== 'backup' && !hasRoom(dataDir)) throw new Error(diskIsFull(dataDir));
   for (let waited = 0; waited < PATIENCE_MS; waited += RETRY_MS) {
     const unlock = lockFolder(dataDir);
     if (unlock) return host(dataDir, log, role, unlock);
@@ -48,7 +49,6 @@ async function host(dataDir: string, log: Logger, role: Role, unlock: () => void
   }
   try {
     const folder = clusterFolder(dataDir);
-    if (role === 'server' && !hasRoom(dataDir)) throw new Error(diskIsFull(dataDir));
     if (!existsSync(folder)) await createCluster(folder);
     const cluster = connectTo(guardDiskSpace(await startBackend(folder), dataDir, log));
     undo.push(cluster.close);
