@@ -28,24 +28,43 @@ export function prepared<Row>(name: string, text: string) {
     (await db.executeQuery<Row>(CompiledQuery.raw(text, parameters))).rows;
 }
 
-function namingStatements(pool: pg.Pool, names: ReadonlyMap<string, string>): PostgresPool {
+interface Options {
+  /** Shares another process's session, where the statements' names are already taken. */
+  guest?: boolean;
+  /** Drops a connection that leaves a statement unanswered for this long. */
+  patienceMs?: number;
+}
+
+const LIFT_TIMEOUTS =
+  'set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0';
+
+function wrapClient(client: pg.PoolClient, { guest, patienceMs }: Options): PostgresPoolClient {
+  let waitMs = patienceMs;
+  // A connection lost between two statements fails the next one. Unheard, it ends the process.
+  client.on('error', () => undefined);
+  function query(text: string, values: unknown[]) {
+    const deadline = waitMs && setTimeout(() => void client.end(), waitMs);
+    if (text === LIFT_TIMEOUTS) waitMs = undefined;
+    const name = guest ? undefined : statementNames.get(text);
+    return client.query({ name, text, values }).finally(() => clearTimeout(deadline));
+  }
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release() {
+      waitMs = patienceMs;
+      client.release();
+    },
+  };
+}
+
+function wrapPool(pool: pg.Pool, options: Options): PostgresPool {
   const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   return {
     end: () => pool.end(),
     async connect() {
       const client = await pool.connect();
-      let wrapper = wrappers.get(client);
-      if (!wrapper) {
-        // A connection lost between two statements fails the next one. Unheard, it ends the process.
-        client.on('error', () => undefined);
-        const query = (text: string, values: unknown[]) =>
-          client.query({ name: names.get(text), text, values });
-        wrapper = {
-          query: query as unknown as PostgresPoolClient['query'],
-          release: () => client.release(),
-        };
-        wrappers.set(client, wrapper);
-      }
+      const wrapper = wrappers.get(client) ?? wrapClient(client, options);
+      wrappers.set(client, wrapper);
       return wrapper;
     },
   };
@@ -54,12 +73,9 @@ function namingStatements(pool: pg.Pool, names: ReadonlyMap<string, string>): Po
 const singleConnections = new WeakSet<Db>();
 export const hasOneConnection = (db: Db): boolean => singleConnections.has(db);
 
-/** A guest shares another process's session, where the statements' names are already taken. */
-export function createDb(pool: pg.Pool, { guest = false } = {}): Db {
+export function createDb(pool: pg.Pool, options: Options = {}): Db {
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({
-      pool: namingStatements(pool, guest ? new Map() : statementNames),
-    }),
+    dialect: new PostgresDialect({ pool: wrapPool(pool, options) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   if (pool.options.max === 1) singleConnections.add(db);
@@ -79,7 +95,5 @@ export const readConsistently = <T>(db: Db, work: (view: Db) => Promise<T>): Pro
 
 /** For the rest of this transaction. */
 export async function liftTimeouts(trx: Db): Promise<void> {
-  await sql`set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0`.execute(
-    trx,
-  );
+  await sql.raw(LIFT_TIMEOUTS).execute(trx);
 }

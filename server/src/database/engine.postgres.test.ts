@@ -3,6 +3,7 @@ import pino from 'pino';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { administer, createPostgresDatabase } from '../../test/database';
 import { readSettings } from '../settings';
+import { readConsistently } from './db';
 import { isDatabaseUnavailable } from './errors';
 import { openDatabase } from './open';
 
@@ -63,4 +64,23 @@ it('reports lost connections as unavailable, and recovers', async () => {
   expect(isDatabaseUnavailable(await sql`select 1 / 0`.execute(db).catch((error) => error))).toBe(
     false,
   );
+});
+
+it('gives up on a silent connection, unless the work is meant to take long', async () => {
+  const db = await (await fresh()).open();
+  onTestFinished(() => void vi.useRealTimers());
+  async function halfAMinuteOfSilence(connection) {
+    vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+    const asked = sql`select pg_sleep(1)`.execute(connection);
+    const outcome = asked.then(
+      () => 'answered',
+      (error) => (isDatabaseUnavailable(error) ? 'unavailable' : error),
+    );
+    await vi.advanceTimersByTimeAsync(30_000);
+    vi.useRealTimers();
+    return outcome;
+  }
+  expect(await readConsistently(db, halfAMinuteOfSilence)).toBe('answered');
+  expect(await db.connection().execute(halfAMinuteOfSilence)).toBe('unavailable');
+  expect((await sql`select 1 as one`.execute(db)).rows).toEqual([{ one: 1 }]);
 });

@@ -16,6 +16,9 @@ const SESSION = `
   select set_config('synchronous_commit', 'on', false)
     where current_setting('synchronous_commit') = 'off'`;
 
+/** Longer than `statement_timeout`, so only a server that hangs or has vanished outlasts it. */
+const PATIENCE_MS = 25_000;
+
 export async function openPostgres(url: string, log: Logger): Promise<Engine> {
   const pool = new pg.Pool({
     connectionString: url,
@@ -29,7 +32,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Engine> {
     onConnect: (client) => client.query(SESSION),
   });
   pool.on('error', (error) => log.warn(`an idle database connection was lost: ${error.message}`));
-  const db = createDb(pool);
+  const db = createDb(pool, { patienceMs: PATIENCE_MS });
   try {
     await checkServer(db);
   } catch (cause) {
