@@ -41,8 +41,8 @@ export const orNull = <S extends z.ZodType<string, string>>(schema: S) =>
 export const orElse = <S extends z.ZodType, const Absent>(schema: S, absent: Absent) =>
   schema
     .nullish()
-    .transform((value) => value ?? absent)
-    .meta({ default: absent });
+    .meta({ default: absent })
+    .transform((value) => value ?? absent);
 
 export const id = z.guid().toLowerCase();
 export const byId = z.object({ id });

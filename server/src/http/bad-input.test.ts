@@ -1,16 +1,15 @@
-import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 import { digestOfTables } from '../../test/digest';
 import { goodRequests, type Request } from '../../test/good-requests';
 import {
   BODY_TYPES,
-  inUrl,
   ODD_BODIES,
   ODD_TEXTS,
   ODD_VALUES,
   placesIn,
   withValue,
 } from '../../test/odd-values';
+import { operationsAt, send, type Operation } from '../../test/operations';
 import { startTestServer } from '../../test/server';
 import { auditEverything } from '../cli/audit';
 import { newOpenId } from '../demo/wechat/account';
@@ -42,57 +41,7 @@ const server = await startTestServer({
 afterAll(() => server.close().finally(wechat.close));
 const { shop, photo, goodRequest } = await goodRequests(server, wechat);
 const everything = await digestOfTables(server.db);
-
-const { paths } = await shop.call('GET', '/openapi.json');
-const operations = Object.entries<any>(paths).flatMap(([template, methods]) =>
-  Object.entries<any>(methods).map(([verb, { parameters = [], requestBody, security }]) => {
-    const method = verb.toUpperCase();
-    const name = `${method} ${template.replace(/^\/api/, '').replace(/\{(\w+)\}/g, ':$1')}`;
-    const [type = 'application/json', content] =
-      Object.entries<any>(requestBody?.content ?? {})[0] ?? [];
-    const headers = security.length
-      ? ['authorization']
-      : ['cookie', 'accept-language', 'x-forwarded-for'];
-    return { name, method, template, parameters, headers, type, schema: content?.schema };
-  }),
-);
-type Operation = (typeof operations)[number];
-
-const asQuery = (fields: object = {}) =>
-  Object.entries(fields)
-    .flatMap(([name, given]) => [given ?? []].flat().map((value) => `${name}=${inUrl(value)}`))
-    .join('&');
-
-function encode(type: string, fields: Request['body']) {
-  if (!fields) return undefined;
-  if (type === 'application/json') return JSON.stringify(fields);
-  if (type !== 'multipart/form-data') return asQuery(fields);
-  const form = new FormData();
-  for (const [name, given] of Object.entries<any>(fields)) {
-    for (const value of [given].flat())
-      form.append(name, value instanceof Uint8Array ? new Blob([value]) : value);
-  }
-  return form;
-}
-
-async function send({ method, template, type }: Operation, request: Request) {
-  const { token, params, query, raw, headers } = request;
-  const path = template.replace(/\{(\w+)\}/g, (_, name) => inUrl(params?.[name]));
-  const body = raw ?? encode(type, request.body);
-  const response = await fetch(`${server.url}${path}?${asQuery(query)}`, {
-    method,
-    body,
-    redirect: 'manual',
-    headers: {
-      authorization: `Bearer ${token}`,
-      'idempotency-key': randomUUID(),
-      ...(body !== undefined &&
-        !(body instanceof FormData) && { 'content-type': raw ? 'text/xml' : type }),
-      ...headers,
-    },
-  });
-  return { status: response.status, text: await response.text() };
-}
+const operations = await operationsAt(server.url);
 
 type Change = (good: Request) => Request;
 const at = (place: string[], values: unknown[]): Change[] =>

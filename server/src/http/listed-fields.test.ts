@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from 'vitest';
+import { operationsAt } from '../../test/operations';
 import { startTestServer } from '../../test/server';
 import { newShop } from '../../test/shop';
 import { bindAccount } from '../../test/wechat';
@@ -59,4 +60,11 @@ it("a customer's oaOpenId shows to those who keep the customer list", async () =
   expect((await shop.call('GET', '/customers')).items).toMatchObject([{ oaOpenId }]);
   const washer = await shop.hire(['scan']);
   expect(await washer.call('GET', path)).toMatchObject({ oaOpenId: null, oaLinked: true });
+});
+
+it('documents what a field left out stands for', async () => {
+  const { schema } = (await operationsAt(server.url)).find(
+    ({ name }) => name === 'POST /printers',
+  )!;
+  expect(schema.properties.port.default).toBe(9100);
 });
