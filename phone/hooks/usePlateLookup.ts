@@ -8,7 +8,7 @@ import { useSavedList } from './useSavedList';
 /** How long the server gets when the phone has an answer of its own. */
 const PATIENCE_MS = 2500;
 
-export type KnownVehicle = Pick<Vehicle, 'id' | 'customerId'>;
+type KnownVehicle = Pick<Vehicle, 'id' | 'customerId'>;
 
 /**
  * Gives the plate's vehicle, from the saved list if the server is out of reach. Only the server

@@ -8,7 +8,7 @@ const han = (seed: number, length: number) =>
 
 export const usual = { nameLength: 3, cars: 1, cards: 1 };
 
-export const savedCustomer = (n: number, { nameLength, cars, cards } = usual): SavedCustomer =>
+const savedCustomer = (n: number, { nameLength, cars, cards } = usual): SavedCustomer =>
   toSaved({
     stamp: 2 ** 39 + n,
     id: idOf(n),

@@ -22,7 +22,7 @@ export interface Call extends CallOptions {
   key?: string;
 }
 
-export interface CallerState {
+interface CallerState {
   session: ReturnType<typeof session.reducer>;
   device: ReturnType<typeof device.reducer>;
 }

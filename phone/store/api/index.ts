@@ -45,7 +45,7 @@ type Parts<R extends Route> = Sent<R> &
 type Nothing = void;
 
 /** What a hook takes: the route's `params`, `query` and `body`, or nothing if it has none. */
-export type Args<R extends Route> = keyof Parts<R> extends never ? Nothing : Parts<R> & CallOptions;
+type Args<R extends Route> = keyof Parts<R> extends never ? Nothing : Parts<R> & CallOptions;
 
 const callOf = (route: Route, args: unknown): Call => ({ ...(args as Partial<Call>), route });
 

@@ -13,7 +13,7 @@ export interface Named {
   productId?: string;
 }
 
-export interface Question extends Named {
+interface Question extends Named {
   shopId: string;
   staffId: string;
   requestKey: string;
