@@ -2,6 +2,7 @@ export const regions = ['mainland', 'HK', 'MO', 'TW'] as const;
 export type Region = (typeof regions)[number];
 
 export const PROVINCES = '京津沪渝冀豫云辽黑湘皖鲁新苏浙赣鄂桂甘晋蒙陕吉闽贵粤青藏川宁琼';
+export const ENDINGS = '港澳学警挂';
 export const MAX_PLATE_LENGTH = 12;
 
 const STARTS_WITH_PROVINCE = new RegExp(`^[${PROVINCES}]`);

@@ -1,9 +1,9 @@
 import type { Candidate } from '@carwash/core/api/plates';
-import { plateKey, PROVINCES } from '@carwash/core/plates';
+import { ENDINGS, plateKey, PROVINCES } from '@carwash/core/plates';
 import { sql } from 'kysely';
 import { shopVehicles } from '../customers/vehicles';
 import type { Db } from '../database/db';
-import { DIGITS, ENDINGS, LETTERS, LOOK_ALIKES } from './reader/layouts';
+import { DIGITS, LETTERS, LOOK_ALIKES } from './reader/layouts';
 import type { Reading } from './reader/spell';
 
 const MOST_NEAR = 3;

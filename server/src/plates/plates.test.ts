@@ -68,6 +68,12 @@ describe('reading', () => {
     expect(plates.sort()).toEqual(['KT2468', '粤ZF023港']);
   });
 
+  test('two plates side by side are not passed over as one long line', async () => {
+    const local = plate('KT 2468', 'white', { x: 530, scale: 0.4 });
+    const [best] = await read(car(local, plate('粤Z·F023港', 'black', { x: 670, scale: 0.4 })));
+    expect(['KT2468', '粤ZF023港']).toContain(best?.plate);
+  });
+
   test.each(['', '13800138000', 'TEL 2345 6789', '洗车 30元', 'OPEN 24H', 'RM 1203', '2027-01-06'])(
     'finds no plate on a wall that says "%s"',
     async (text) => expect(await read(sign(text))).toEqual([]),

@@ -3,7 +3,6 @@ import type { Ground } from './strip';
 
 export const DIGITS = '0123456789';
 export const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
-export const ENDINGS = '港澳学警挂';
 const without = (all: string, some: string) => all.replace(new RegExp(`[${some}]`, 'g'), '');
 
 /** What each sign in a pattern stands for. Any other sign is itself. */
@@ -65,7 +64,8 @@ export const LAYOUTS: Layout[] = [
     grounds: { blue: 0.5, green: 0.1, light: 0.8, dark: 1, bare: 0.5 },
   },
   layout('HK', 'hhnddd', 0.9, 2),
-  layout('HK', 'hhndd', 0.8, 2),
+  // Three digits are often four, with a thin 1 missed.
+  layout('HK', 'hhndd', 0.5, 2),
   layout('HK', 'hhnd', 0.3),
   layout('MO', 'Ml-dd-dd', 1, 2),
   layout('MO', 'Al-dd-dd', 0.8, 2),

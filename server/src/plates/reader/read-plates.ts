@@ -30,7 +30,14 @@ const LEAST_SHARE = 0.08;
 const MOST_READINGS = 5;
 
 const isConvincing = ({ belief }: Sighting) => belief >= CONVINCING;
+const bestOf = ({ readings }: Sighting) => readings[0]?.confidence ?? 0;
 const sizeOf = ({ length, height }: Box) => Math.sqrt(length * height);
+
+/** A faint reading with no rival is right more often than a strong one with several. */
+const clarity = (sighting: Sighting) => bestOf(sighting) / sighting.belief ** 0.7;
+
+const halves = (box: Box) =>
+  [-1, 1].map((side) => ({ ...moved(box, (side * box.length) / 4, 0), length: box.length / 2 }));
 
 /** A phone that points down may not know which way is up, so a standing line is read both ways. */
 function waysUp(box: Box): Box[] {
@@ -41,15 +48,16 @@ function waysUp(box: Box): Box[] {
 
 /** Each plate's best reading, the nearest car's first, and then their other readings. */
 function ranked(sightings: Sighting[]): Reading[] {
-  const plausible = sightings.filter(({ belief }) => belief >= PLAUSIBLE);
-  // Two plates of about one size are on one car. A much smaller one is on another.
-  const near = 0.7 * Math.max(...plausible.map(({ box }) => sizeOf(box)));
-  const score = ({ box, readings }: Sighting) =>
-    (readings[0]?.confidence ?? 0) * Math.min(1, sizeOf(box) / near) ** 3;
-  plausible.sort((a, b) => score(b) - score(a));
+  const plausible = sightings
+    .filter(({ belief }) => belief >= PLAUSIBLE)
+    .sort((a, b) => bestOf(b) - bestOf(a));
   const plates = plausible.filter(
     ({ box }, at) => !plausible.slice(0, at).some((better) => holds(better.box, box)),
   );
+  // Two plates of about one size are on one car. A much smaller one is on another.
+  const near = 0.7 * Math.max(...plates.map(({ box }) => sizeOf(box)));
+  const score = (plate: Sighting) => clarity(plate) * Math.min(1, sizeOf(plate.box) / near) ** 3;
+  plates.sort((a, b) => score(b) - score(a));
   const others = plausible
     .flatMap(({ readings, belief }) =>
       readings.filter(({ confidence }) => confidence >= LEAST_SHARE * belief),
@@ -82,7 +90,10 @@ export function createPlateReader(models: Models) {
       const found = sightings.find(isConvincing);
       // What is left is small print, or cars in the distance.
       if (found && sizeOf(box) < sizeOf(found.box) / 2) break;
-      sightings.push(await sight(picture, box, boxes));
+      const whole = await sight(picture, box, boxes);
+      sightings.push(whole);
+      for (const half of whole.mayBePair ? halves(box) : [])
+        sightings.push(await sight(picture, half, []));
     }
     return sightings;
   }

@@ -3,7 +3,7 @@ import type { Models } from './models';
 import type { Picture } from './picture';
 import { spellPlates, type Reading } from './spell';
 import { plainText, stepsOver, type Step } from './steps';
-import { cutStrip, groundOf, slantOf, type Cut } from './strip';
+import { cutStrip, groundOf, partingOf, slantOf, type Cut } from './strip';
 
 /** One place in the picture, and what it may say, best first. */
 export interface Sighting {
@@ -30,6 +30,8 @@ const HOPELESS = 0.02;
 const MAY_BE_PLATE = /^(?=.*\d).{3,10}$/;
 const MAY_BE_LOWER_LINE = /^(?=(.*\d){2}).{2,5}$/;
 const MAY_BE_PART = /^(?=(.*\d){2}).{3,8}$/;
+/** A cross-border vehicle's two plates, side by side, are found as one line. */
+const MAY_BE_PAIR = /^(?=.*Z)(?=(.*\d){5}).{10,15}$/;
 
 /** So short for its height that it may hold two lines. */
 const isSquat = ({ length, height }: Box) => length < 2.3 * height;
@@ -66,7 +68,7 @@ function isAbove(lower: Box, upper: Box): boolean {
 }
 
 /** The ways in which this box may be the lower line of a plate, or both of its lines. */
-function twoLines(box: Box, others: Box[]): [upper: Box, lower: Box][] {
+function twoLines(picture: Picture, box: Box, others: Box[]): [upper: Box, lower: Box][] {
   const line = (down: number, height: number, length: number) => ({
     ...moved(box, 0, down * box.height),
     height: height * box.height,
@@ -74,7 +76,11 @@ function twoLines(box: Box, others: Box[]): [upper: Box, lower: Box][] {
   });
   const found = others.find((other) => isAbove(box, other));
   const pairs: [Box, Box][] = found ? [[{ ...found, angle: box.angle }, box]] : [];
-  if (isSquat(box)) pairs.push([line(-0.22, 0.5, 0.65), line(0.2, 0.5, 0.95)]);
+  if (isSquat(box)) {
+    const parting = partingOf(picture, box);
+    const [upper, lower] = [0.42 + parting, 0.42 - parting];
+    pairs.push([line(parting - upper / 2, upper, 0.65), line(parting + lower / 2, lower, 0.95)]);
+  }
   // The detector often misses two letters on their own.
   return [...pairs, [line(-0.78, 0.85, 0.7), box]];
 }
@@ -94,7 +100,7 @@ export function createSighter(models: Models) {
   }
 
   async function onTwoLines(picture: Picture, box: Box, line: Line, others: Box[], best: Sighting) {
-    for (const [upperBox, lowerBox] of twoLines(box, others)) {
+    for (const [upperBox, lowerBox] of twoLines(picture, box, others)) {
       if (best.belief > 0.5) break;
       const lower = lowerBox === box ? line : lineAt(picture, lowerBox);
       if (!MAY_BE_LOWER_LINE.test(plainText(await lower(FIRST_CUT)))) continue;
@@ -118,6 +124,6 @@ export function createSighter(models: Models) {
     }
     if (MAY_BE_LOWER_LINE.test(text) || (isSquat(box) && box.length > box.height))
       best = await onTwoLines(picture, box, line, others, best);
-    return { ...best, mayBePart: MAY_BE_PART.test(text) };
+    return { ...best, mayBePart: MAY_BE_PART.test(text), mayBePair: MAY_BE_PAIR.test(text) };
   };
 }

@@ -13,6 +13,8 @@ const BEAM = 5;
 const NEGLIGIBLE = 1e-4;
 /** A Chinese character that the model could not name is still a sign of a province there. */
 const UNNAMED_HAN = 0.3;
+/** Only mainland plates are blue or green, so there even a letter is likely a province. */
+const MISREAD_PROVINCE = 0.7;
 const MISSING_DASH = 0.4;
 
 type Choice = [character: string, chance: number];
@@ -25,9 +27,9 @@ function choices({ characters, han, gap }: Step, slot: string, ground: Ground): 
   const chanceOf = (character: string) => characters.get(character) ?? 0;
   const named = isHan(slot) ? [...slot].reduce((sum, each) => sum + chanceOf(each), 0) : 0;
   const smudge = SMUDGES[slot];
-  // Only mainland plates are blue or green, so there even a letter may be a province misread.
-  const ink = slot === PROVINCES && (ground === 'blue' || ground === 'green') ? 1 - gap : han;
-  const unnamed = named > 0 && !smudge ? (UNNAMED_HAN * (ink - named)) / named : 0;
+  const isMainland = slot === PROVINCES && (ground === 'blue' || ground === 'green');
+  const misread = isMainland ? MISREAD_PROVINCE * (1 - gap - named) : UNNAMED_HAN * (han - named);
+  const unnamed = named > 0 && !smudge ? misread / named : 0;
   return [...slot]
     .map((character): Choice => {
       let chance = chanceOf(character) * (1 + unnamed);

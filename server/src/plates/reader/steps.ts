@@ -1,5 +1,5 @@
-import { PROVINCES } from '@carwash/core/plates';
-import { DIGITS, ENDINGS, LETTERS } from './layouts';
+import { ENDINGS, PROVINCES } from '@carwash/core/plates';
+import { DIGITS, LETTERS } from './layouts';
 
 /** The model's answer at one step along a line, reduced to what plates are made of. */
 export interface Step {

@@ -79,6 +79,19 @@ export function slantOf(picture: Picture, box: Box): number {
   return best.slant;
 }
 
+/** How far down from the middle, in heights, the two lines of a box part: where few strokes cross. */
+export function partingOf(picture: Picture, box: Box): number {
+  const [width, height, band] = [64, 20, 0.4];
+  const middle = { ...box, length: box.length * 0.6, height: box.height * band };
+  const grey = brightness(sample(picture, middle, 0, width, height));
+  const strokes = Array.from({ length: height }, (_, row) =>
+    grey
+      .subarray(row * width, (row + 1) * width)
+      .reduce((sum, value, at, line) => sum + Math.abs(value - (line[at - 1] ?? value)), 0),
+  );
+  return ((strokes.indexOf(Math.min(...strokes)) + 0.5) / height - 0.5) * band;
+}
+
 /** The line, level and at full contrast, at the height that the model reads. */
 export function cutStrip(picture: Picture, box: Box, slant: number, cut: Cut): Picture {
   const wide = {
