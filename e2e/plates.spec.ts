@@ -3,6 +3,8 @@ import type { Sharp } from 'sharp';
 import { car, plate, sign } from '../server/test/photos';
 import { expect, expectAccessible, inChinese, openAs, screenshot, test } from './support';
 import { button } from './support/controls';
+import { line } from './support/counter';
+import { expectSaved } from './support/saved-list';
 
 test.use({ hasTouch: true, isMobile: true });
 
@@ -46,7 +48,7 @@ test("a member's similar plate is one tap away, and not chosen", async ({ page, 
   await openAs(page, (await shop.hire(['scan', 'redeem'])).token);
   await photograph(page, 'Scan Plate', usual());
   const similar = page.getByRole('radio', { name: /粤B12845/ });
-  await expect(similar).toContainText('Similar customer plate');
+  await expect(similar).toContainText('Similar');
   await expect(similar).not.toBeChecked();
   await expect(field(page)).toHaveValue('粤B 12345');
   await expectAccessible(page);
@@ -84,6 +86,15 @@ test('what is typed during a slow upload stays', async ({ page, shop }) => {
   await expect(field(page)).toHaveValue('KT24');
   await page.getByRole('radio', { name: '粤B12345' }).click();
   await expect(field(page)).toHaveValue('粤B 12345');
+});
+
+test('the province used last has the first key', async ({ page, shop }) => {
+  await openAs(page, shop.token, '/scan');
+  await field(page).fill('琼a12345');
+  await button(page, 'Confirm').click();
+  await expectSaved(page, '琼京津');
+  await page.goto('/scan');
+  await expect(line(page, 'Province')).toHaveText(/^Province琼京津.{27}宁$/);
 });
 
 test('offline, and without the scan permission, there is only typing', async ({

@@ -21,6 +21,8 @@ import { useOnline } from '@/hooks/useOnline';
 import { usePlateLookup } from '@/hooks/usePlateLookup';
 import { useWarmCatalogue } from '@/hooks/useWarmCatalogue';
 import { hasCamera } from '@/services/photo/device';
+import { useAppDispatch } from '@/store/hooks';
+import { plateConfirmed } from '@/store/slices/device';
 import { colors, space, typography } from '@/theme';
 
 /** A mainland plate is still being typed until it is this long, so it is not yet unusual. */
@@ -40,6 +42,7 @@ function hintFor(photo: PlatePhoto) {
 
 export default function ScanPlate() {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const may = useMay();
   const online = useOnline();
   const lookUp = usePlateLookup();
@@ -56,6 +59,7 @@ export default function ScanPlate() {
     defaults: { plate: '' },
     send: async ({ plate }) => ({ plate, known: await lookUp(plate) }),
     onSaved({ plate, known }) {
+      dispatch(plateConfirmed(plate));
       const { region } = candidates.find((candidate) => candidate.plate === plate) ?? {};
       const params = { plate, ...(region && { region }) };
       if (known) router.replace(memberLink(known.customerId, known.id));
@@ -141,7 +145,7 @@ export default function ScanPlate() {
 }
 
 const styles = StyleSheet.create({
-  half: { flex: 1 },
+  half: { flex: 1, paddingHorizontal: space.sm },
   spinner: { marginRight: space.md },
   plate: {
     minHeight: 68,

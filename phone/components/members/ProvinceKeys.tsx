@@ -1,12 +1,12 @@
-import { PROVINCES } from '@carwash/core/plates';
+import { ENDINGS, PROVINCES } from '@carwash/core/plates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/Layout';
 import { Tap } from '@/components/Tap';
 import { Text } from '@/components/Text';
+import { useAppSelector } from '@/store/hooks';
 import { colors, radii, space } from '@/theme';
 
-const ENDINGS = '港澳学警挂';
 const PROVINCE = new RegExp(`^\\s*[${PROVINCES}]?`);
 const ENDING = new RegExp(`[${ENDINGS}]?\\s*$`);
 
@@ -18,12 +18,13 @@ interface Props {
 /** A plate's Chinese characters, so that the keyboard can stay on letters and digits. */
 export function ProvinceKeys({ typed, onChange }: Props) {
   const { t } = useTranslation();
+  const provinces = useAppSelector((state) => state.device.provinces ?? PROVINCES);
   const groups = [
-    { label: t('members.province'), keys: PROVINCES, place: PROVINCE },
+    { label: t('members.province'), keys: provinces, place: PROVINCE },
     { label: t('members.ending'), keys: ENDINGS, place: ENDING },
   ];
   return groups.map(({ label, keys, place }) => (
-    <Column key={keys} gap="sm" role="group" aria-label={label}>
+    <Column key={label} gap="sm" role="group" aria-label={label}>
       <Text variant="label" tone="muted">
         {label}
       </Text>

@@ -28,6 +28,7 @@ export function Candidates({ candidates, typed, onChoose }: Props) {
           <OptionRow
             key={plate}
             title={plate}
+            subtitle={near ? t('scan.known') : undefined}
             selected={plateKey(plate) === plateKey(typed)}
             onPress={() => onChoose(plate)}
             right={

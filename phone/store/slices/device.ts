@@ -1,3 +1,4 @@
+import { PROVINCES } from '@carwash/core/plates';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import Constants from 'expo-constants';
 import type { Language } from '@/locales';
@@ -11,6 +12,8 @@ interface Device {
   printsWashes?: boolean;
   /** The latest transactions sent to a printer, so that coming back to one never prints it again. */
   printedIds?: string[];
+  /** The province keys, last used first: a keyboard hides all but their top row. */
+  provinces?: string;
 }
 
 const PRINTED_IDS_KEPT = 50;
@@ -30,6 +33,11 @@ export const device = createSlice({
     languageChosen(state, { payload }: PayloadAction<Language | null>) {
       state.language = payload;
     },
+    plateConfirmed(state, { payload: plate }: PayloadAction<string>) {
+      const keys = state.provinces ?? PROVINCES;
+      const province = plate.charAt(0);
+      if (keys.includes(province)) state.provinces = province + keys.replace(province, '');
+    },
     printerChosen(state, { payload }: PayloadAction<string | null>) {
       state.printerId = payload;
     },
@@ -48,6 +56,7 @@ export const device = createSlice({
 export const {
   addressChosen,
   languageChosen,
+  plateConfirmed,
   printerChosen,
   printingStarted,
   washPrintingSwitched,
