@@ -6,7 +6,7 @@ export const stored = (page: Page) => page.evaluate(() => Object.values(localSto
 export const expectSaved = (page: Page, text: string) =>
   expect.poll(() => stored(page), { timeout: 30_000 }).toContain(text);
 
-/** A phone starts the app without a connection. A browser needs one for the page, so only the API is cut. */
+/** Only the API is cut, as for an installed app, which has its own code whatever it has saved. */
 export async function restartOffline(page: Page, route: string) {
   await page.route('**/api/**', (request) => request.abort());
   await page.goto(route);

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { keepAppCopy } from '@/services/app-copy';
 import { nextTurn, openPart } from '@/services/saved-search';
 import { savedListApi } from '@/store/api/saved-list';
 import { useAppSelector } from '@/store/hooks';
@@ -12,12 +13,17 @@ export const useSavedList = () => useAppSelector(selectSavedList);
 /** Each answer starts a refresh: see `keepSavedList`. */
 export function useSavedListUpkeep(): void {
   const keeper = useAppSelector(selectKeeper);
-  const { parts } = useSavedList();
+  const { parts, asOf } = useSavedList();
   savedListApi.endpoints.savedListCheck.useQuerySubscription(undefined, {
     skip: !keeper,
     pollingInterval: REFRESH_MS,
     skipPollingIfUnfocused: true,
   });
+
+  // The list is no use unless the app starts. A copy that fails is tried again at the next refresh.
+  useEffect(() => {
+    if (asOf) keepAppCopy().catch(() => undefined);
+  }, [asOf]);
 
   // Read ahead, so that the first keystroke finds the list ready.
   useEffect(() => {
