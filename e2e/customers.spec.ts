@@ -27,7 +27,7 @@ test('search takes text as it is typed, and offers near matches last', async ({ 
     await expect(row(page, '粤B12345')).toBeHidden();
     await fill(page, { [SEARCH]: typed });
     await expect(row(page, 'Taxi driver')).toBeHidden();
-    await expect(row(page, '粤B12345')).toContainText('1 card');
+    await expect(row(page, '粤B12345')).toContainText(/13800138000.*1 card/);
   }
   await fill(page, { [SEARCH]: '粤B1Z345' });
   await expect(page.getByText('No exact match')).toBeVisible();
@@ -35,6 +35,20 @@ test('search takes text as it is typed, and offers near matches last', async ({ 
   await screenshot(page, 'near');
   await fill(page, { [SEARCH]: 'qqqq' });
   await expect(page.getByText('No customer matches')).toBeVisible();
+});
+
+test('the last four digits come before the same digits inside a number', async ({ page, shop }) => {
+  await twoCustomers(shop);
+  await shop.call('POST', '/vehicles', { plate: '京A55555', phone: '13980001234' });
+  const answered = page.waitForResponse('**/customers?q=8000*');
+  await openAs(page, shop.token, '/customers');
+  await fill(page, { [SEARCH]: '8000' });
+  await answered;
+  for (const plate of ['粤B12345', '京A55555']) await expectSaved(page, plate);
+  await expect(row(page, '8000')).toHaveText([/粤B12345/, /京A55555/]);
+  await restartOffline(page, '/customers');
+  await fill(page, { [SEARCH]: '8000' });
+  await expect(row(page, '8000')).toHaveText([/粤B12345/, /京A55555/]);
 });
 
 test('a customer found by their second car opens with that car chosen', async ({ page, shop }) => {
@@ -175,6 +189,32 @@ test('offline, a saved plate opens and an unsaved one is not called new', async 
   await fill(page, { Plate: '粤b12345' });
   await button(page, 'Confirm').click();
   await expect(line(page, 'Balance')).toContainText('¥100.00');
+});
+
+test('with no network at all, a reload opens the app and finds a member', async ({
+  page,
+  context,
+  shop,
+  server,
+}) => {
+  await twoCustomers(shop);
+  await openAs(page, shop.token, '/scan');
+  await expectSaved(page, '粤B12345');
+  await page.evaluate('navigator.serviceWorker.ready');
+  await (await context.newCDPSession(page)).send('Network.clearBrowserCache');
+  await context.setOffline(true);
+  await server.stop();
+  try {
+    await page.reload();
+    await fill(page, { Plate: '粤B12345' });
+    await button(page, 'Confirm').click();
+    await expect(line(page, 'Balance')).toContainText('¥100.00');
+    expect(await page.evaluate('[...document.fonts].map((font) => font.status)')).toEqual([
+      'loaded',
+    ]);
+  } finally {
+    await server.restart();
+  }
 });
 
 test('a server that hangs does not hold up a lookup', async ({ page, shop }) => {

@@ -13,6 +13,7 @@ import { DAY_MS, shopDay } from '@carwash/core/shop-time';
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import Fuse from 'fuse.js';
 
+const SHORTEST_ENDING = 3;
 const NEAR_MATCHES = 20;
 const NEAR_SLICE = 250;
 /** Lets one character in three be wrong. */
@@ -69,6 +70,16 @@ export function exactMatches(entries: Entry[], term: string, filters: Filters = 
     const [, , , , , groupIds] = saved;
     return (!groupId || groupIds.includes(groupId)) && (!since || seenAtMs(saved) < since);
   });
+}
+
+/** People give the last digits of a phone or plate, which many other numbers have in the middle. */
+export function endingsFirst<Found extends Entry | Listed>(found: Found[], term: string): Found[] {
+  if (term.length < SHORTEST_ENDING) return found;
+  const ends = (one: Entry | Listed) =>
+    `${'saved' in one ? one.text : searchText(one.name, one.phone, one.plates)}\n`.includes(
+      `${term}\n`,
+    );
+  return found.filter(ends).concat(found.filter((one) => !ends(one)));
 }
 
 export const nextTurn = () => new Promise((resolve) => setTimeout(resolve));

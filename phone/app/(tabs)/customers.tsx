@@ -49,7 +49,10 @@ function Customers() {
       header={
         <Column gap="sm">
           {search.box}
-          <CustomerFilters groups={groups} filters={filters} onChange={choose} />
+          {/* Idle filters would push the matches under the keyboard. */}
+          {(filtered || !search.term) && (
+            <CustomerFilters groups={groups} filters={filters} onChange={choose} />
+          )}
           {search.status}
         </Column>
       }
@@ -58,7 +61,11 @@ function Customers() {
       onRefresh={search.refresh}
       onEndReached={search.loadMore}
       renderItem={(found) => (
-        <CustomerLine customer={listed(found)} onPress={() => open(listed(found))} />
+        <CustomerLine
+          customer={listed(found)}
+          withPhone={!!search.term}
+          onPress={() => open(listed(found))}
+        />
       )}
     />
   );

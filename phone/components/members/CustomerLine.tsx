@@ -4,11 +4,19 @@ import { Chip } from '@/components/Chip';
 import { Inline } from '@/components/Layout';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
 import { useShopTime } from '@/hooks/useShopTime';
 import type { Listed } from '@/services/saved-search';
 import { space } from '@/theme';
 
-export function CustomerLine({ customer, onPress }: { customer: Listed; onPress: () => void }) {
+interface Props {
+  customer: Listed;
+  /** Four digits match several customers, who are told apart by the rest. */
+  withPhone: boolean;
+  onPress: () => void;
+}
+
+export function CustomerLine({ customer, withPhone, onPress }: Props) {
   const { t } = useTranslation();
   const { ago } = useShopTime();
   const { name, phone, plates, cardCount, lastVisitAt } = customer;
@@ -29,6 +37,7 @@ export function CustomerLine({ customer, onPress }: { customer: Listed; onPress:
         {plates.map((plate) => (
           <Plate key={plate} plate={plate} size="small" />
         ))}
+        {withPhone && !!name && !!phone && <Text tone="muted">{phone}</Text>}
       </Inline>
     </Row>
   );

@@ -40,7 +40,10 @@ export function PlateFields<V extends VehicleValues>({ form }: { form: ApiForm<V
       <Labelled label={t('members.region')}>
         <Segments
           label={t('members.region')}
-          options={regions.map((value) => ({ value, label: t(`common.regions.${value}`) }))}
+          options={regions.map((value) => ({
+            value,
+            label: t(value === 'HK' ? 'members.shortHongKong' : `common.regions.${value}`),
+          }))}
           value={regionOf(form.values)}
           onChange={region.onChange}
         />

@@ -9,6 +9,7 @@ import { useSavedList } from '@/hooks/useSavedList';
 import { useSettled } from '@/hooks/useSettled';
 import { isOutOfReach } from '@/services/failures';
 import {
+  endingsFirst,
   entriesOf,
   exactMatches,
   nearMatches,
@@ -61,8 +62,8 @@ export function useCustomerSearch(filters: Filters = {}) {
   const onlySaved = !!asOf && (!online || isOutOfReach(query.error));
   const answer = paused && !onlySaved ? query.currentData : undefined;
   const exact: (Entry | Listed)[] = answer
-    ? answer.pages.flatMap((page) => page.items)
-    : exactMatches(entriesOf(parts), term, filters).slice(0, savedShown);
+    ? answer.pages.flatMap((page) => endingsFirst(page.items, term))
+    : endingsFirst(exactMatches(entriesOf(parts), term, filters), term).slice(0, savedShown);
   const near = useNearMatches(paused && exact.length === 0 ? term : '', filters);
   const found = exact.length > 0 ? exact : (near ?? []);
 
