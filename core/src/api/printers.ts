@@ -18,13 +18,21 @@ export const printerSchema = z.object({
 });
 export type Printer = z.output<typeof printerSchema>;
 
-const isHost = (text: string) =>
-  /^[\d.]+$/.test(text) ? z.regexes.ipv4.test(text) : z.regexes.hostname.test(text);
+const NUMERIC = /^[\d.]+$/;
 
-/** An IPv4 address or a host name. A Chinese keyboard types `。` for the dot. */
-const host = line(253)
-  .overwrite((text) => text.normalize('NFKC').replaceAll('。', '.').toLowerCase())
-  .refine(isHost, problem('bad_host'));
+const isHost = (text: string) => z.regexes[NUMERIC.test(text) ? 'ipv4' : 'hostname'].test(text);
+
+/** A Chinese keyboard types `。` for the dot, and self-test pages print `192.168.001.087`. */
+function normaliseHost(typed: string) {
+  const text = typed
+    .normalize('NFKC')
+    .replace(/ ?[.。] ?/g, '.')
+    .toLowerCase();
+  return NUMERIC.test(text) ? text.replace(/\b0+(?=\d)/g, '') : text;
+}
+
+/** An IPv4 address or a host name. */
+const host = line(253).overwrite(normaliseHost).refine(isHost, problem('bad_host'));
 
 const printerFields = z.object({
   kind: z.enum(printerKinds),

@@ -15,8 +15,11 @@ test('a network printer needs a real address, however it is typed', async () => 
   for (const host of ['192.168.1', '192.168.1.300', '192.168.1.9:9100', 'http://printer']) {
     expect((await edit(host)).body.fields, host).toMatchObject({ host: { code: 'bad_host' } });
   }
-  await edit(' １９２。168。1。9 ');
-  expect((await shop.call('GET', '/printers')).items).toMatchObject([{ host: '192.168.1.9' }]);
+  for (const host of [' １９２。168。1。9 ', '192.168.001.009', '192. 168. 1. 9']) {
+    expect((await edit(host)).body.host, host).toBe('192.168.1.9');
+  }
+  await edit('010.000.000.100');
+  expect((await shop.call('GET', '/printers')).items).toMatchObject([{ host: '10.0.0.100' }]);
   await shop.call('DELETE', `/printers/${id}`);
   expect((await shop.call('GET', '/printers')).items).toEqual([]);
 });
