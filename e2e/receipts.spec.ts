@@ -50,13 +50,14 @@ test('a wash prints once when the switch is on, and copies are marked', async ({
   await screenshot(page, 'statement-reprint');
 });
 
-test("a top-up on the way to a wash prints, on the shop's first printer", async ({
+test('a top-up on the way to a wash prints, on the first printer in reach', async ({
   page,
   shop,
 }) => {
   const counter = await stockCounter(shop);
   await counter.sellStored(2000);
   await counter.addProduct({ type: 'stored', name: 'Larger card', priceFen: 20_000 });
+  await shop.call('POST', '/printers', networkPrinter);
   const first = await shop.call('POST', '/printers', { kind: 'system', widthMm: 80 });
   await shop.call('POST', '/printers', networkPrinter);
   async function topUp() {

@@ -19,7 +19,7 @@ export const en = {
   thisPhone: 'This phone prints to',
   noPrinter: 'Do not print',
   printWashes: 'Print receipts for washes',
-  printWashesDetail: 'Card sales and refunds always print.',
+  printWashesDetail: 'Card sales, top-ups and refunds always print.',
   test: 'Test print',
   print: 'Print receipt',
   reprint: 'Reprint',

@@ -4,13 +4,14 @@ import { Toggle } from '@/components/Toggle';
 import { usePrintersQuery } from '@/store/api/printers';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { washPrintingSwitched } from '@/store/slices/device';
+import { useChosenPrinter } from './usePrinting';
 
 export function WashSwitch() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const printsWashes = useAppSelector((state) => !!state.device.printsWashes);
-  const { currentData: printers } = usePrintersQuery();
-  if (!printers?.length) return null;
+  const printer = useChosenPrinter(usePrintersQuery().currentData ?? []);
+  if (!printer) return null;
   return (
     <RowGroup>
       <Toggle

@@ -3,6 +3,7 @@ import type { Receipt } from '@carwash/core/receipts';
 import { useState } from 'react';
 import { useMe } from '@/hooks/useMe';
 import { printerFor } from '@/services/printing';
+import { reachesNetworkPrinters } from '@/services/printing/network';
 import { tryPrinting, type Fault } from '@/services/printing/printer';
 import { useAppSelector } from '@/store/hooks';
 
@@ -11,8 +12,9 @@ export type PrintState = 'idle' | 'printing' | 'sent' | Fault;
 export function useChosenPrinter(printers: Printer[]): Printer | undefined {
   const chosenId = useAppSelector((state) => state.device.printerId);
   if (chosenId === null) return undefined;
+  const usable = printers.filter(({ kind }) => kind === 'system' || reachesNetworkPrinters);
   // The list is newest first, and adding a printer must not redirect other phones' receipts.
-  return printers.find(({ id }) => id === chosenId) ?? printers.at(-1);
+  return printers.find(({ id }) => id === chosenId) ?? usable.at(-1) ?? printers.at(-1);
 }
 
 export function usePrinting(printer: Printer | undefined) {
