@@ -1,9 +1,12 @@
 import { expect, expectAccessible, inChinese, openAs, screenshot, test } from './support';
+import { button, fill } from './support/controls';
 import { line, stockCounter } from './support/counter';
 import type { TestShop } from './support/shop';
 
 const daysAgo = (days: number) =>
   new Date(Date.now() + (8 - days * 24) * 3_600_000).toISOString().slice(0, 10);
+
+const chosenBar = (page) => line(page, 'Income').getByRole('status');
 
 /** One ¥500 card, washed with twice, and expenses 2 and 20 days ago. */
 async function trade(shop: TestShop) {
@@ -41,12 +44,37 @@ test('the four subjects show the figures of the chosen range', async ({ page, sh
   await screenshot(page, 'analytics-staff');
 });
 
+test("a tap on a chart gives that day's figures", async ({ page, shop }) => {
+  await trade(shop);
+  await openAs(page, shop.token, '/analytics');
+  await expect(chosenBar(page)).toContainText('Income ¥500.00Expenses ¥0.00');
+  const chart = page.getByRole('img', { name: 'Income, Expenses' });
+  const { width } = (await chart.boundingBox())!;
+  await chart.click({ position: { x: 0.69 * width, y: 60 } });
+  await expect(chosenBar(page)).toContainText('Income ¥0.00Expenses ¥120.50');
+});
+
+test("a range's expenses are the ones that its total counts", async ({ page, shop }) => {
+  await trade(shop);
+  await openAs(page, shop.token, '/analytics');
+  await button(page, /Expenses.*¥120\.50/).click();
+  await expect(button(page, /Soap/)).toBeVisible();
+  await expect(button(page, /Rent/)).toBeHidden();
+  await screenshot(page, 'expenses-in-range');
+
+  await button(page, 'Add expense').click();
+  await fill(page, { Category: 'Water', Amount: '9', Date: daysAgo(40) });
+  await button(page, 'Save').click();
+  await expect(button(page, /Water/)).toBeVisible();
+  await expect(button(page, /Rent/)).toBeVisible();
+});
+
 test('a custom range is grouped when long and refused when too long', async ({ page, shop }) => {
   await trade(shop);
   await openAs(page, shop.token, '/analytics');
   await page.getByRole('radio', { name: 'Custom', exact: true }).click();
   await page.getByLabel('From', { exact: true }).fill(daysAgo(364));
-  await expect(page.getByText('Each bar is up to 12 days')).toBeVisible();
+  await expect(chosenBar(page)).toContainText(/\d{4} – \d+ \w+ \d{4}Income ¥500\.00/);
   await screenshot(page, 'analytics-year');
   await page.getByLabel('To', { exact: true }).fill(daysAgo(10));
   await expect(line(page, 'Net income')).toContainText('-¥800.00');
@@ -56,7 +84,7 @@ test('a custom range is grouped when long and refused when too long', async ({ p
 });
 
 test('an expense is added, edited and deleted, and the totals follow', async ({ page, shop }) => {
-  const press = (name: string | RegExp) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name: string | RegExp) => button(page, name).click();
   await openAs(page, shop.token, '/analytics');
   await press(/Expenses/);
   await press('Add expense');
@@ -77,6 +105,8 @@ test('an expense is added, edited and deleted, and the totals follow', async ({ 
   await press(/Water/);
   await press('Delete expense');
   await press('Delete');
+  await expect(page.getByText('Nothing in this range').last()).toBeVisible();
+  await press('Show all');
   await expect(page.getByText('No expenses yet')).toBeVisible();
 });
 

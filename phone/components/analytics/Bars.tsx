@@ -15,10 +15,12 @@ interface Props {
   label: string;
   /** The bars of a group stand side by side. */
   groups: { name?: string; bars: { value: number; color: string }[] }[];
+  /** The group that is marked. A touch anywhere in a group's column chooses it. */
+  choice?: { index: number; onChange: (index: number) => void };
 }
 
 /** A bar chart that fits its card without scrolling. */
-export function Bars({ label, groups }: Props) {
+export function Bars({ label, groups, choice }: Props) {
   const [fullWidth, setFullWidth] = useState(0);
   const { step, above, below } = axisFor(groups.flatMap(({ bars }) => bars.map((b) => b.value)));
   const axisWidth = (tick(step * Math.max(above, below)).length + 1) * DIGIT_WIDTH + space.xs;
@@ -76,12 +78,30 @@ export function Bars({ label, groups }: Props) {
           disablePress
         />
       )}
+      {width > 0 && choice && (
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) =>
+            choice.onChange(Math.floor(nativeEvent.locationX / slot))
+          }
+          style={[StyleSheet.absoluteFill, { left: axisWidth }]}
+        >
+          <View style={[styles.mark, { left: choice.index * slot, width: slot }]} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { minHeight: HEIGHT, overflow: 'hidden' },
+  mark: {
+    flex: 1,
+    borderRadius: space.sm,
+    backgroundColor: colors.ink,
+    opacity: 0.07,
+    pointerEvents: 'none',
+  },
   tick: { justifyContent: 'flex-end', paddingRight: space.sm },
   axis: { ...typography.caption, color: colors.muted },
 });

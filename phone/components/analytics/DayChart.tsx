@@ -1,4 +1,6 @@
+import { formatYuan } from '@carwash/core/money';
 import type { Day } from '@carwash/core/shop-time';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Column, Inline } from '@/components/Layout';
@@ -12,53 +14,61 @@ interface Props<Figures> {
   days: Figures[];
   /** One or two. */
   series: { name: string; of: (day: Figures) => number }[];
+  inFen?: boolean;
 }
 
-const colorOf = (index: number) => (index === 0 ? colors.chosen : colors.ink);
+const endsOf = (days: { date: Day }[]) =>
+  days.filter((_, at) => at === 0 || at === days.length - 1).map(({ date }) => date);
 
-export function DayChart<Figures extends { date: Day }>({ days, series }: Props<Figures>) {
+/** Bars over time, and the figures of the one that was tapped, or else of the latest. */
+export function DayChart<Figures extends { date: Day }>({ days, series, inFen }: Props<Figures>) {
   const { t } = useTranslation();
   const { day } = useShopTime();
-  const runs = inRuns(days);
-  const runLength = runs[0]?.length ?? 1;
-  const scale =
-    runLength > 1 ? t('analytics.chart.grouped', { days: runLength }) : t('analytics.chart.daily');
-  const groups = runs.map((run) => ({
-    bars: series.map(({ of }, index) => ({
-      value: run.reduce((sum, figures) => sum + of(figures), 0),
-      color: colorOf(index),
-    })),
+  const [tapped, setTapped] = useState<Day>();
+  const groups = inRuns(days).map((run) => ({
+    ends: endsOf(run),
+    bars: series.map(({ name, of }, index) => {
+      const sum = run.reduce((soFar, figures) => soFar + of(figures), 0);
+      return {
+        value: inFen ? sum / 100 : sum,
+        words: `${name} ${inFen ? formatYuan(sum) : sum}`,
+        color: index === 0 ? colors.chosen : colors.ink,
+      };
+    }),
   }));
-  if (groups.every(({ bars }) => bars.every(({ value }) => value === 0))) {
-    return <Text tone="muted">{t('analytics.chart.empty')}</Text>;
+  const chosen = groups.find(({ ends }) => ends[0] === tapped) ?? groups.at(-1);
+  if (!chosen || groups.every(({ bars }) => bars.every(({ value }) => value === 0))) {
+    return <Text tone="muted">{t('analytics.empty')}</Text>;
   }
   return (
     <Column gap="sm">
-      <Bars label={[...series.map(({ name }) => name), scale].join(', ')} groups={groups} />
+      <Bars
+        label={series.map(({ name }) => name).join(', ')}
+        groups={groups}
+        choice={{ index: groups.indexOf(chosen), onChange: (at) => setTapped(groups[at]?.ends[0]) }}
+      />
       <Inline style={styles.ends}>
-        {[days[0], days.at(-1)].map((end, index) => (
-          <Text key={index} variant="caption" tone="muted">
-            {end && day(end.date)}
+        {endsOf(days).map((end) => (
+          <Text key={end} variant="caption" tone="muted">
+            {day(end)}
           </Text>
         ))}
       </Inline>
-      <Inline style={styles.legend}>
-        {series.map(({ name }, index) => (
-          <Inline key={name} gap="xs">
-            <View style={[styles.dot, { backgroundColor: colorOf(index) }]} />
-            <Text variant="caption">{name}</Text>
+      <Column role="status" gap="xs" style={styles.chosen}>
+        <Text variant="label">{chosen.ends.map(day).join(' – ')}</Text>
+        {chosen.bars.map(({ words, color }) => (
+          <Inline key={color} gap="sm">
+            <View style={[styles.dot, { backgroundColor: color }]} />
+            <Text>{words}</Text>
           </Inline>
         ))}
-        <Text variant="caption" tone="muted">
-          {scale}
-        </Text>
-      </Inline>
+      </Column>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   ends: { justifyContent: 'space-between' },
-  legend: { flexWrap: 'wrap', rowGap: space.xs },
+  chosen: { padding: space.md, borderRadius: radii.tile, backgroundColor: colors.page },
   dot: { width: 10, height: 10, borderRadius: radii.pill },
 });

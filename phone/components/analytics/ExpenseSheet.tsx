@@ -15,7 +15,13 @@ import {
   useRemoveExpenseMutation,
 } from '@/store/api/expenses';
 
-export function ExpenseSheet({ expense, onClose }: { expense?: Expense; onClose: () => void }) {
+interface Props {
+  expense?: Expense;
+  onSaved: (expense: Expense) => void;
+  onClose: () => void;
+}
+
+export function ExpenseSheet({ expense, onSaved, onClose }: Props) {
   const { t } = useTranslation();
   const [add] = useAddExpenseMutation();
   const [edit] = useEditExpenseMutation();
@@ -30,7 +36,10 @@ export function ExpenseSheet({ expense, onClose }: { expense?: Expense; onClose:
       note: expense?.note ?? '',
     },
     send: (body) => (expense ? edit({ params: { id: expense.id }, body }) : add({ body })).unwrap(),
-    onSaved: onClose,
+    onSaved(saved) {
+      onSaved(saved);
+      onClose();
+    },
   });
   return (
     <FormSheet

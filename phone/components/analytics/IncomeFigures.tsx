@@ -24,10 +24,11 @@ export function IncomeFigures({ range }: { range: DayRange }) {
             value={formatYuan(figures.incomeFen)}
           >
             <DayChart
+              inFen
               days={figures.days}
               series={[
-                { name: t('analytics.income.income'), of: (day) => day.incomeFen / 100 },
-                { name: t('analytics.expenses.title'), of: (day) => day.expenseFen / 100 },
+                { name: t('analytics.income.income'), of: (day) => day.incomeFen },
+                { name: t('analytics.expenses.title'), of: (day) => day.expenseFen },
               ]}
             />
           </FigureCard>
@@ -36,7 +37,7 @@ export function IncomeFigures({ range }: { range: DayRange }) {
             icon="wallet-outline"
             title={t('analytics.expenses.title')}
             value={formatYuan(figures.expenseFen)}
-            onPress={() => router.push('/expenses')}
+            onPress={() => router.push({ pathname: '/expenses', params: range })}
           />
           <Card>
             {(
