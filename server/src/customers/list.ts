@@ -4,9 +4,10 @@ import type { Received } from '@carwash/core/api/route';
 import { found } from '@carwash/core/refusals';
 import { searchTerm } from '@carwash/core/search';
 import { DAY_MS } from '@carwash/core/shop-time';
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import { now, today } from '../clock';
 import type { Db } from '../database/db';
+import type { Tables } from '../database/tables';
 import { page } from '../http/paging';
 import { shopGroups } from './groups';
 
@@ -21,10 +22,11 @@ const PIECE_LENGTH = 4;
 
 export const SEEN_AT = sql`coalesce(last_visit_at, created_at)`;
 
-export const customerRows = (db: Db) =>
+export const customerRows = (db: Db, among = sql`customers`) =>
   db
-    .selectFrom('customers as c')
-    .selectAll()
+    .selectFrom(among.$castTo<Selectable<Tables['customers']>>().as('c'))
+    .select(['id', 'seq', 'shopId', 'name', 'phone', 'oaOpenId', 'groupIds'])
+    .select(['createdAt', 'lastVisitAt'])
     .select([
       sql<boolean>`oa_open_id is not null`.as('oaLinked'),
       sql<
@@ -78,9 +80,10 @@ export async function findCustomers(
 
   const pageAmong = (candidates: RawBuilder<unknown>, wanted: RawBuilder<unknown>) =>
     page(
-      customerRows(db).where(
-        sql<boolean>`id = any (array(select id from (${candidates}) as candidates
-          where ${wanted} order by seq desc limit ${limit + 1}))`,
+      customerRows(
+        db,
+        sql`(select * from (${candidates}) as candidates
+          where ${wanted} order by seq desc limit ${limit + 1})`,
       ),
       { limit },
     );
