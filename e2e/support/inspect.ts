@@ -1,7 +1,10 @@
 import { expect, type Page } from '@playwright/test';
 import { expectAccessible, screenshot } from './page';
 
-/** Text that runs off a small phone's side, a figure or word split over lines, or a key with no wording. */
+/**
+ * Text that runs off a small phone's side, a figure or word split over lines, or a key with no wording.
+ * Also text outside a `Text`, which a browser draws and a phone refuses.
+ */
 function faultyText() {
   const faults: string[] = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -18,7 +21,8 @@ function faultyText() {
       return new Set([...range.getClientRects()].map(({ top }) => top)).size > 1;
     });
     const unworded = /^[a-z]+(\.[a-z_]+)+$|{{/i.test(node.data);
-    if (left < 0 || right > innerWidth || isSplit || unworded) faults.push(node.data);
+    const isBare = parent.matches('div:not([dir])') && !!document.getElementById('root');
+    if (left < 0 || right > innerWidth || isSplit || unworded || isBare) faults.push(node.data);
   }
   return faults;
 }

@@ -31,7 +31,6 @@ export function List<Item extends { id: string }>(props: Props<Item>) {
   // Covered rows measure nothing, so a list left running would fetch every page to fill its view.
   return (
     <Freeze freeze={useIsCovered()}>
-      {' '}
       <FlashList
         data={items}
         keyExtractor={(item) => item.id}
