@@ -26,6 +26,7 @@ export function startPostgres() {
   start();
   return {
     url: `postgres://postgres@localhost/postgres?host=${folder}`,
+    programs,
     run,
     start,
     crash,
