@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, openAs, screenshot, test } from './support';
+import { expect, expectAccessible, inspect, openAs, screenshot, test } from './support';
 
 const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true }).last();
@@ -171,4 +171,17 @@ test('the day summary splits cash and QR by staff, and says what is owed', async
   await screenshot(page, 'day-summary');
   await page.getByLabel('Day', { exact: true }).fill('2020-01-01');
   await expect(group(page, 'Income')).toHaveText('Income¥0.00');
+});
+
+test("a sale among the day's transactions names its member, and leads to them", async ({
+  page,
+  shop,
+}) => {
+  await regular(shop);
+  await openAs(page, shop.token, '/statement');
+  await page.getByRole('button', { name: /\+¥500\.00.*粤B12345/ }).click();
+  await expect(button(page, 'View member')).toBeVisible();
+  await inspect(page, 'sale-entry');
+  await button(page, 'View member').click();
+  await expect(group(page, 'Balance')).toContainText('¥470.00');
 });

@@ -66,7 +66,7 @@ function leftOnCard(entry: Transaction): MaybeLine[] {
 /** Made from saved figures alone, so a later copy shows the card as it stood then. */
 export function receiptOf(entry: Transaction, shopName: string, copy: boolean): Receipt {
   const lines: MaybeLine[] = [
-    ['车牌', entry.plate],
+    [entry.vehicleId ? '车牌' : '会员车牌', entry.plate],
     ['服务', entry.serviceName],
     ['会员卡', entry.cardName],
     ['充值项目', entry.kind === 'topup' && entry.productName],

@@ -1,9 +1,11 @@
+import type { Transaction } from '@carwash/core/api/ledger';
 import { shopDay } from '@carwash/core/shop-time';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Empty } from '@/components/Empty';
 import { PagedList } from '@/components/List';
+import { memberLink } from '@/components/members/links';
 import { Screen } from '@/components/Screen';
 import { DayChoice } from '@/components/statement/DayChoice';
 import { EntryLine } from '@/components/statement/EntryLine';
@@ -21,6 +23,11 @@ export default function Statement() {
   const filter = { ofCard: { cardId }, ofCustomer: { customerId }, ofDay: { date } }[scope];
   const query = useStatementInfiniteQuery({ query: filter });
   const [openId, setOpenId] = useState<string | null>(null);
+
+  function viewMember(entry: Transaction) {
+    setOpenId(null);
+    router.push(memberLink(entry.customerId, entry.vehicleId ?? undefined));
+  }
 
   const dayHeader = may('analytics') ? (
     <DayChoice date={date} />
@@ -41,7 +48,14 @@ export default function Statement() {
           />
         }
       />
-      {!!openId && <EntrySheet id={openId} onOpen={setOpenId} onClose={() => setOpenId(null)} />}
+      {!!openId && (
+        <EntrySheet
+          id={openId}
+          onOpen={setOpenId}
+          onClose={() => setOpenId(null)}
+          onViewMember={scope === 'ofDay' ? viewMember : undefined}
+        />
+      )}
     </Screen>
   );
 }

@@ -45,6 +45,7 @@ export const transactionSchema = z.object({
   productId: out.id.nullable(),
   productName: z.string().nullable(),
   vehicleId: out.id.nullable(),
+  /** The car that was washed. Without `vehicleId`, the customer's first. */
   plate: z.string().nullable(),
   serviceId: out.id.nullable(),
   serviceName: z.string().nullable(),

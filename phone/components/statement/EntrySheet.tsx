@@ -47,9 +47,11 @@ interface Props {
   /** Shows a linked transaction in its place. */
   onOpen: (id: string) => void;
   onClose: () => void;
+  /** Given where the list mixes several members' entries. */
+  onViewMember?: (entry: Transaction) => void;
 }
 
-export function EntrySheet({ id, onOpen, onClose }: Props) {
+export function EntrySheet({ id, onOpen, onClose, onViewMember }: Props) {
   const { t } = useTranslation();
   const may = useMay();
   const query = useTransactionQuery({ params: { id } });
@@ -71,6 +73,14 @@ export function EntrySheet({ id, onOpen, onClose }: Props) {
       <Loaded query={query} skeleton={[200]}>
         {(loaded) => <Facts entry={loaded} />}
       </Loaded>
+      {entry && onViewMember && may('lookUp') && (
+        <Row
+          card
+          icon="person-outline"
+          title={t('counter.viewMember')}
+          onPress={() => onViewMember(entry)}
+        />
+      )}
       {!!linkedId && (
         <Row
           card

@@ -4,10 +4,10 @@ import { buffer } from 'node:stream/consumers';
 import { receiptOf } from '@carwash/core/receipts';
 import TcpSocket from 'react-native-tcp-socket';
 import { afterEach, expect, test, vi } from 'vitest';
+import { StandInPrinter } from '@/test/printer-stand-in';
 import { toHtml } from './html';
 import { networkPrinter } from './network';
 import { tryPrinting } from './printer';
-import { StandInPrinter } from './stand-in';
 
 vi.mock('react-native-tcp-socket', async () => ({
   default: { createConnection: (await import('node:net')).createConnection },
@@ -85,7 +85,7 @@ test.each([
   expect([shop, title]).toEqual([`${indent}示例洗车`, `${indent}办卡小票`]);
   expect(rows.map((row) => row.replace(/ +/, ' '))).toEqual([
     '-'.repeat(columns),
-    '车牌 粤B12345',
+    '会员车牌 粤B12345',
     '会员卡 金卡',
     '实收金额 500.00元',
     '赠送金额 100.00元',

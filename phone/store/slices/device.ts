@@ -21,7 +21,7 @@ const PRINTED_IDS_KEPT = 50;
 const unset: Device = { address: null, language: null };
 
 /** Empty means the page's own origin, which only the web build has. */
-export const configuredAddress = String(Constants.expoConfig?.extra?.serverAddress ?? '');
+const configuredAddress = String(Constants.expoConfig?.extra?.serverAddress ?? '');
 
 export const device = createSlice({
   name: 'device',

@@ -28,6 +28,8 @@ export interface Facts {
   customer: {
     id: string;
     phone: string | null;
+    /** Their first, which names them on an entry that is not a wash. */
+    plate: string | null;
     /** To the shop's official account. */
     linked: boolean;
     lastVisitAt: string | null;
@@ -52,7 +54,9 @@ const read = batchStatement<Facts>(
      (select to_json(t) from transactions t
       where staff_id = "staffId" and request_key = "requestKey") as earlier,
      (select json_build_object('id', id, 'phone', phone, 'lastVisitAt', last_visit_at, 'version', version,
-        'linked', oa_open_id is not null)
+        'linked', oa_open_id is not null, 'plate', case when "vehicleId" is null then (
+          select plate from vehicles where customer_id = payer.id and not removed order by id limit 1
+        ) end)
       from customers where id = payer.id and shop_id is not distinct from "shopId") as customer,
      vehicle.row as vehicle,
      (select json_build_object('id', id, 'name', name, 'priceFen', price_fen, 'onSale', active and not archived)

@@ -27,6 +27,24 @@ it('takes principal first, then bonus, then names the shortfall and writes nothi
   expect((await shop.call('GET', `/transactions?cardId=${card.id}`)).items).toHaveLength(3);
 });
 
+it('names the member on a sale, a top-up and a refund, and the car on a wash', async () => {
+  const { vehicle, card, sale, wash, redeem } = await shop.member();
+  const second = await shop.call('POST', '/vehicles', {
+    plate: 'AA2',
+    customerId: sale.customerId,
+  });
+  await shop.call('POST', `/cards/${card.id}/topup`, { ...sale, allowRepeat: true });
+  await shop.call('POST', redeem, { ...wash, vehicleId: second.id });
+  await shop.call('POST', `/cards/${card.id}/refund`, { reason: 'Moving' });
+  const holder = { plate: vehicle.plate, vehicleId: null };
+  expect((await shop.call('GET', '/transactions')).items).toMatchObject([
+    { kind: 'refund', ...holder },
+    { kind: 'redeem', plate: 'AA2', vehicleId: second.id },
+    { kind: 'topup', ...holder },
+    { kind: 'issue', ...holder },
+  ]);
+});
+
 it('replays a key after a later charge, a lost permission and the end of the trial', async () => {
   const { wash, redeem } = await shop.member();
   const washer = await shop.hire(['redeem']);

@@ -30,7 +30,7 @@ export interface Operation {
   request: unknown;
   names: Named;
   /** Not stored yet: the decision's `beforehand` inserts them. */
-  newCustomer?: { id: string; phone: string | null };
+  newCustomer?: { id: string; phone: string | null; plate: string };
   expectedAmountFen?: number | null;
   allowRepeat?: boolean | null;
   decide(facts: Facts, today: Day, at: string): Decision | Promise<Decision>;
@@ -63,7 +63,7 @@ export function toPosting(
     productId: details.productId ?? null,
     productName: details.productName ?? null,
     vehicleId: details.vehicleId ?? null,
-    plate: details.plate ?? null,
+    plate: details.plate ?? customer.plate,
     serviceId: details.serviceId ?? null,
     serviceName: details.serviceName ?? null,
     servicePriceFen: details.servicePriceFen ?? null,

@@ -67,7 +67,9 @@ export function confirmRoute(api: Api, context: Context): void {
     const settlement = await settle(caller, key, {
       request: ['order', params, body],
       names: { customerId, productId: order.productId },
-      newCustomer: holderId ? undefined : { id: customerId, phone: order.phone },
+      newCustomer: holderId
+        ? undefined
+        : { id: customerId, phone: order.phone, plate: order.plate },
       expectedAmountFen: body.expectedAmountFen ?? order.priceFen,
       allowRepeat: body.allowRepeat,
       async decide({ product }, today, at) {

@@ -1,5 +1,5 @@
 import type { Receipt } from '@carwash/core/receipts';
-import { PrintFailure, type Printer } from './printer';
+import { PrintFailure, type Printer } from '@/services/printing/printer';
 
 /** For tests: records receipts, and can be set to fail. */
 export class StandInPrinter implements Printer {
