@@ -12,7 +12,7 @@ interface Props {
 
 export function ValueRow({ label, value, tone, total }: Props) {
   return (
-    <Inline role="group" aria-label={label}>
+    <Inline role="group" aria-label={label} style={total && styles.wrapping}>
       <Text
         variant={total ? 'strong' : 'body'}
         tone={total ? 'text' : 'muted'}
@@ -33,6 +33,7 @@ export function ValueRow({ label, value, tone, total }: Props) {
 
 const styles = StyleSheet.create({
   label: { maxWidth: '55%' },
-  value: { textAlign: 'right' },
+  value: { marginLeft: 'auto', textAlign: 'right' },
   rest: { flex: 1 },
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
 });
