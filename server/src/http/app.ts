@@ -1,5 +1,6 @@
+import { gzipSync } from 'node:zlib';
 import { route } from '@carwash/core/api/route';
-import compress from '@fastify/compress';
+import { negotiate } from '@fastify/accept-negotiator';
 import cors from '@fastify/cors';
 import formBodies from '@fastify/formbody';
 import multipart from '@fastify/multipart';
@@ -16,7 +17,7 @@ import { serveWebApp } from './web-app';
 
 const BODY_LIMIT_BYTES = 64 * 1024;
 /** Lists are worth compressing for a weak signal. The answer to a charge is smaller than this. */
-const COMPRESS_FROM_BYTES = 4096;
+const COMPRESS_FROM_LENGTH = 4096;
 
 const health = route({
   method: 'GET',
@@ -55,6 +56,16 @@ function logAnswers(app: FastifyInstance) {
   });
 }
 
+/** In one call, since for a page of a list a stream costs more than the compressing. */
+function compressLongAnswers(app: FastifyInstance) {
+  app.addHook('onSend', (request, reply, payload, done) => {
+    const isLong = typeof payload === 'string' && payload.length >= COMPRESS_FROM_LENGTH;
+    if (!isLong || !negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return done();
+    reply.headers({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
+    done(null, gzipSync(payload));
+  });
+}
+
 export async function createApp(
   context: Context,
   webRoot: string,
@@ -85,6 +96,7 @@ export async function createApp(
     (_request, text, done) => done(null, text),
   );
   logAnswers(app);
+  compressLongAnswers(app);
   app.addHook('onRoute', ({ url, config }) => {
     if (url.startsWith('/api/') && !config?.access) throw new Error(`${url} declares no access`);
   });
@@ -109,11 +121,6 @@ export async function createApp(
     },
   });
   await serveWebApp(app, webRoot);
-  await app.register(compress, {
-    threshold: COMPRESS_FROM_BYTES,
-    encodings: ['gzip'],
-    globalDecompression: false,
-  });
 
   const api = createApi(app, context.db);
   api.on(health, async () => {
